@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme';
+
+export const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  tabTitle: { flex: 1 },
+  stackTitle: { flexShrink: 1 },
+  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
+  actions: { justifyContent: 'flex-end' },
+});

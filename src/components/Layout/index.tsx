@@ -1,0 +1,34 @@
+import { View, type ViewProps } from 'react-native';
+
+import { spacing } from '@/lib/theme';
+
+import { styles } from './style';
+
+interface LayoutProps extends ViewProps {
+  gap?: keyof typeof spacing;
+}
+
+export function Column({ gap = 'md', style, ...props }: LayoutProps) {
+  return <View style={[{ gap: spacing[gap] }, style]} {...props} />;
+}
+
+interface RowProps extends LayoutProps {
+  /** Moves children to a new line when they do not fit, as with large text. */
+  wraps?: boolean;
+  isSpread?: boolean;
+}
+
+export function Row({ gap = 'sm', wraps, isSpread, style, ...props }: RowProps) {
+  return (
+    <View
+      style={[
+        styles.row,
+        { gap: spacing[gap] },
+        wraps && styles.wrapping,
+        isSpread && styles.spread,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

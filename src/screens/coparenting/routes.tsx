@@ -1,0 +1,5 @@
+export type CoparentingRoutes = {
+  Coparenting: undefined;
+};
+
+export const coparentingScreens = <></>;

@@ -1,0 +1,3 @@
+export function BudgetCard() {
+  return null;
+}

@@ -1,0 +1,25 @@
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+
+import { BillsDueSection } from './BillsDueSection';
+import { BudgetCard } from './BudgetCard';
+import { GreetingHeader } from './GreetingHeader';
+import { ParentingStatusCard } from './ParentingStatusCard';
+import { QuickAddRow } from './QuickAddRow';
+import { TodayMealsSection } from './TodayMealsSection';
+import { TodayTasksSection } from './TodayTasksSection';
+
+export function HomeScreen() {
+  return (
+    <Screen header={<GreetingHeader />}>
+      <ScrollContent>
+        <BudgetCard />
+        <QuickAddRow />
+        <ParentingStatusCard />
+        <TodayTasksSection />
+        <TodayMealsSection />
+        <BillsDueSection />
+      </ScrollContent>
+    </Screen>
+  );
+}

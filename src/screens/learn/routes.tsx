@@ -1,0 +1,5 @@
+export type LearnRoutes = {
+  GrowIt: undefined;
+};
+
+export const learnScreens = <></>;
