@@ -1,0 +1,3 @@
+import type { RecordInserter } from './sampleContext';
+
+export const insertMealRecords: RecordInserter = () => Promise.resolve();

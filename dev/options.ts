@@ -1,0 +1,53 @@
+import type { NotificationPermission } from '@/lib/services/notifications';
+
+import type { HouseholdName } from './households/sampleContext';
+
+export const DATABASE_FAULTS = [
+  'none',
+  'slowReads',
+  'failedReads',
+  'diskFull',
+  'failedOpen',
+] as const;
+
+/** The switches that the stand-ins read. */
+export interface DeveloperOptions {
+  /** Local `YYYY-MM-DDTHH:mm` from which the clock runs, or null for the real time. */
+  now: string | null;
+  /** Replaces the stored data at the next start. */
+  pendingHousehold: HouseholdName | null;
+  notificationPermission: NotificationPermission;
+  isOnline: boolean;
+  databaseFault: (typeof DATABASE_FAULTS)[number];
+  isPanelVisible: boolean;
+}
+
+const DEFAULT_OPTIONS: DeveloperOptions = {
+  now: null,
+  pendingHousehold: null,
+  notificationPermission: 'undetermined',
+  isOnline: true,
+  databaseFault: 'none',
+  isPanelVisible: true,
+};
+
+export const OPTIONS_STORAGE_KEY = 'nestkeep.dev.options';
+
+export function createOptionsStore(initialOptions: Partial<DeveloperOptions> = {}) {
+  let options = { ...DEFAULT_OPTIONS, ...initialOptions };
+  const listeners = new Set<(previousOptions: DeveloperOptions) => void>();
+  return {
+    get: () => options,
+    update(changes: Partial<DeveloperOptions>) {
+      const previousOptions = options;
+      options = { ...options, ...changes };
+      for (const listener of listeners) listener(previousOptions);
+    },
+    subscribe(listener: (previousOptions: DeveloperOptions) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+export type OptionsStore = ReturnType<typeof createOptionsStore>;

@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const previewPort = Number(process.env.PREVIEW_PORT ?? 8090);
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://127.0.0.1:${previewPort}`,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    colorScheme: 'dark',
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'screenshots', testDir: 'e2e/scenes', testMatch: '**/*.scenes.ts' },
+    { name: 'bench', testDir: 'bench', testMatch: '**/*.bench.ts' },
+  ],
+  webServer: [
+    { command: `sirv dev/dist --host 127.0.0.1 --port ${previewPort} --quiet`, port: previewPort },
+  ],
+});
