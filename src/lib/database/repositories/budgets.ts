@@ -1,0 +1,37 @@
+import type { CategoryTotal, MonthSummary } from '@/lib/domain/budget/monthSummary';
+import { getMonthRange, type IsoMonth } from '@/lib/domain/dates';
+
+import { sql } from '../kysely';
+import type { Database, Tables } from '../schema';
+
+/** Sets the month's budget. A month that already has one keeps its id. */
+export async function saveMonthBudget(
+  database: Database,
+  budget: Tables['monthBudget'],
+): Promise<void> {
+  await database
+    .insertInto('monthBudget')
+    .values(budget)
+    .onConflict((conflict) => conflict.column('month').doUpdateSet({ amount: budget.amount }))
+    .execute();
+}
+
+export async function getMonthSummary(database: Database, month: IsoMonth): Promise<MonthSummary> {
+  const { fromDate, toDate } = getMonthRange(month);
+  // One statement, because each is a round trip to native code. The budget is the uncategorized row.
+  const { rows } = await sql<CategoryTotal | { categoryId: null; amount: number }>`
+    SELECT categoryId, sum(amount) AS amount, count(*) AS expenseCount
+    FROM expense WHERE date BETWEEN ${fromDate} AND ${toDate} GROUP BY categoryId
+    UNION ALL
+    SELECT NULL, amount, 0 FROM monthBudget WHERE month = ${month}
+    ORDER BY amount DESC, categoryId`.execute(database);
+
+  const categoryTotals = rows.filter((row) => row.categoryId !== null);
+  return {
+    month,
+    budget: rows.find((row) => row.categoryId === null)?.amount ?? null,
+    spent: categoryTotals.reduce((sum, total) => sum + total.amount, 0),
+    expenseCount: categoryTotals.reduce((sum, total) => sum + total.expenseCount, 0),
+    categoryTotals,
+  };
+}
