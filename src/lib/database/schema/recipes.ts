@@ -11,12 +11,14 @@ export interface RecipeTables {
     ingredients: JsonText;
     steps: JsonText;
     tags: JsonText;
+    /** The output of `getRecipeSearchText`. */
+    searchText?: string;
     createdAt: Instant;
   };
+  allergy: { position: number; name: string };
   recipePreference: {
     id: 1;
     diets: JsonText;
-    allergies: JsonText;
     maxPrepMinutes: number;
     householdSize: number;
     mealType: MealSlot;

@@ -9,12 +9,17 @@ export const RECIPE_STATEMENTS = [
     ${defineJsonArrayColumn('ingredients')},
     ${defineJsonArrayColumn('steps')},
     ${defineJsonArrayColumn('tags')},
+    searchText TEXT NOT NULL DEFAULT '',
     ${defineInstantColumn('createdAt')}
+  ) STRICT`,
+  'CREATE INDEX recipe_searchText ON recipe (searchText)',
+  `CREATE TABLE allergy (
+    position INTEGER PRIMARY KEY,
+    name TEXT NOT NULL CHECK (length(name) > 0)
   ) STRICT`,
   `CREATE TABLE recipePreference (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     ${defineJsonArrayColumn('diets')},
-    ${defineJsonArrayColumn('allergies')},
     maxPrepMinutes INTEGER NOT NULL CHECK (maxPrepMinutes > 0),
     householdSize INTEGER NOT NULL CHECK (householdSize > 0),
     mealType TEXT NOT NULL CHECK (mealType IN ('breakfast', 'lunch', 'dinner', 'snack'))
