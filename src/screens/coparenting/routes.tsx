@@ -1,5 +1,5 @@
 export type CoparentingRoutes = {
-  Coparenting: undefined;
+  Coparenting: { section?: 'schedule' | 'costs' } | undefined;
 };
 
 export const coparentingScreens = <></>;

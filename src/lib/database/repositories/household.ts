@@ -2,16 +2,17 @@ import { sql } from '../kysely';
 import type { Database, Tables } from '../schema';
 import { runInTransaction } from '../transaction';
 
-/** The column of each table that holds minor units. */
+/** The columns of each table that hold minor units. */
 export const AMOUNT_COLUMNS = {
-  monthBudget: 'amount',
-  categoryCap: 'amount',
-  expense: 'amount',
-  bill: 'amount',
-  groceryItem: 'estPrice',
-  coparentCost: 'amount',
-  coparentPayment: 'amount',
-} satisfies { [TableName in keyof Tables]?: keyof Tables[TableName] };
+  monthBudget: ['amount'],
+  categoryCap: ['amount'],
+  expense: ['amount'],
+  bill: ['amount'],
+  groceryItem: ['estPrice'],
+  expenseSplit: ['roundingUnit', 'owedAmount'],
+  coparentCost: ['amount', 'roundingUnit', 'owedAmount'],
+  coparentPayment: ['amount'],
+} satisfies { [TableName in keyof Tables]?: (keyof Tables[TableName])[] };
 
 /** Returns the number of decimals in every stored amount, or null before first run completes. */
 export async function getAmountFractionDigits(database: Database): Promise<number | null> {
@@ -43,11 +44,11 @@ export function raiseAmountFractionDigits(
     const currentDigits = await getAmountFractionDigits(transaction);
     if (currentDigits === null || fractionDigits <= currentDigits) return;
     const factor = 10 ** (fractionDigits - currentDigits);
-    for (const [tableName, columnName] of Object.entries(AMOUNT_COLUMNS)) {
-      const column = sql.ref(columnName);
-      await sql`UPDATE ${sql.table(tableName)} SET ${column} = ${column} * ${factor}`.execute(
-        transaction,
+    for (const [tableName, columnNames] of Object.entries(AMOUNT_COLUMNS)) {
+      const assignments = columnNames.map(
+        (columnName) => sql`${sql.ref(columnName)} = ${sql.ref(columnName)} * ${factor}`,
       );
+      await sql`UPDATE ${sql.table(tableName)} SET ${sql.join(assignments)}`.execute(transaction);
     }
     await transaction
       .updateTable('household')

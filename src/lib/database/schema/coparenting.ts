@@ -1,20 +1,30 @@
+import type { CostSplit } from '@/lib/domain/coparenting/shares';
 import type { IsoDate } from '@/lib/domain/dates';
 
 import type { Instant, SqlBoolean } from './columnTypes';
 
+interface SplitColumns extends CostSplit {
+  /** The share of the parent who did not pay, from `calculateShares`. */
+  owedAmount: number;
+}
+
 export interface CoparentingTables {
-  coparent: { id: 1; name: string; defaultSharePercent: number; isEnabled: SqlBoolean };
+  coparent: {
+    id: 1;
+    name: string;
+    ownName: string;
+    defaultSharePercent: number;
+    isEnabled: SqlBoolean;
+  };
   /** `nights` has one letter per night of the 14-day cycle: H for home, A for away. */
   parentingPattern: { startDate: IsoDate; nights: string };
   parentingSwap: { date: IsoDate; isAway: SqlBoolean };
-  expenseSplit: { expenseId: string; coparentSharePercent: number; childId: string | null };
-  coparentCost: {
+  expenseSplit: SplitColumns & { expenseId: string };
+  coparentCost: SplitColumns & {
     id: string;
     amount: number;
     date: IsoDate;
     note: string;
-    coparentSharePercent: number;
-    childId: string | null;
     createdAt: Instant;
   };
   coparentPayment: {
@@ -23,6 +33,7 @@ export interface CoparentingTables {
     amount: number;
     date: IsoDate;
     note: string;
+    /** The expense that counts a sent payment in the budget. */
     expenseId: string | null;
     createdAt: Instant;
   };
