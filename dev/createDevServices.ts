@@ -1,9 +1,10 @@
 import { countries } from 'countries-list';
 import { Platform } from 'react-native';
 
-import { createDeviceServices } from '@/createDeviceServices';
+import { DEVICE_ADAPTERS } from '@/createDeviceServices';
 import type { Services } from '@/lib/services';
 
+import { createFakeBilling } from './billing.fake';
 import { createFakeClock } from './clock.fake';
 import { addDatabaseFaults } from './databaseFaults';
 import { browserFiles } from './files.browser';
@@ -12,13 +13,13 @@ import { createFakeNotifications } from './notifications.fake';
 import type { OptionsStore } from './options';
 import { TextDatePicker } from './TextDatePicker';
 
-function createBrowserStandIns(device: Services, options: OptionsStore): Partial<Services> {
+function createBrowserStandIns(options: OptionsStore): Partial<Services> {
   return {
     notifications: createFakeNotifications(options),
     files: browserFiles,
     DatePicker: TextDatePicker,
     getLocale() {
-      const locale = device.getLocale();
+      const locale = DEVICE_ADAPTERS.getLocale();
       // A browser does not report the region's currency.
       const country = Object.entries(countries).find(([code]) => code === locale.regionCode)?.[1];
       return { ...locale, currencyCode: country?.currency[0] ?? null };
@@ -27,12 +28,13 @@ function createBrowserStandIns(device: Services, options: OptionsStore): Partial
 }
 
 export function createDevServices(options: OptionsStore): Services {
-  const device = createDeviceServices();
+  const clock = createFakeClock(options);
   return {
-    ...device,
-    databaseFile: addDatabaseFaults(device.databaseFile, options),
-    clock: createFakeClock(options),
+    ...DEVICE_ADAPTERS,
+    databaseFile: addDatabaseFaults(DEVICE_ADAPTERS.databaseFile, options),
+    clock,
     network: createFakeNetwork(options),
-    ...(Platform.OS === 'web' && createBrowserStandIns(device, options)),
+    billing: createFakeBilling(options, { ...DEVICE_ADAPTERS, clock }),
+    ...(Platform.OS === 'web' && createBrowserStandIns(options)),
   };
 }

@@ -10,6 +10,17 @@ export const DATABASE_FAULTS = [
   'failedOpen',
 ] as const;
 
+export const SUBSCRIPTIONS = ['none', 'monthly', 'yearly', 'expired'] as const;
+
+export const BILLING_OUTCOMES = [
+  'succeed',
+  'cancel',
+  'pending',
+  'refuse',
+  'networkError',
+  'slow',
+] as const;
+
 /** The switches that the stand-ins read. */
 export interface DeveloperOptions {
   /** Local `YYYY-MM-DDTHH:mm` from which the clock runs, or null for the real time. */
@@ -19,6 +30,10 @@ export interface DeveloperOptions {
   notificationPermission: NotificationPermission;
   isOnline: boolean;
   databaseFault: (typeof DATABASE_FAULTS)[number];
+  /** What the store account owns. A purchase changes it. */
+  subscription: (typeof SUBSCRIPTIONS)[number];
+  /** With `slow`, a store call waits until this option changes. */
+  billingOutcome: (typeof BILLING_OUTCOMES)[number];
   isPanelVisible: boolean;
 }
 
@@ -28,6 +43,8 @@ const DEFAULT_OPTIONS: DeveloperOptions = {
   notificationPermission: 'undetermined',
   isOnline: true,
   databaseFault: 'none',
+  subscription: 'none',
+  billingOutcome: 'succeed',
   isPanelVisible: true,
 };
 

@@ -2,6 +2,7 @@ import { openDatabase } from '@/lib/database/openDatabase';
 import type { Locale } from '@/lib/domain/locale';
 import type { Settings } from '@/lib/domain/settings';
 import { saveSettings } from '@/store/settings';
+import { seedEntitlement } from '@dev/billing.fake';
 import { loadHousehold } from '@dev/households/loadHousehold';
 import type { HouseholdName } from '@dev/households/sampleContext';
 import { createOptionsStore, type DeveloperOptions } from '@dev/options';
@@ -26,6 +27,7 @@ export async function createTestContext(setup: TestSetup = {}) {
   const context = { ...services, database };
 
   await loadHousehold(context, household);
+  await seedEntitlement(context, options);
   await insertTestRows(database, rows);
   if (settings) await saveSettings(context, settings);
   return { options, services, database, context };

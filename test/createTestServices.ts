@@ -6,6 +6,7 @@ import type { Locale } from '@/lib/domain/locale';
 import type { Services } from '@/lib/services';
 import type { Files, PickedFile, TextFile } from '@/lib/services/files';
 import type { SettingsStorage } from '@/lib/services/settingsStorage';
+import { createFakeBilling } from '@dev/billing.fake';
 import { createFakeClock } from '@dev/clock.fake';
 import { addDatabaseFaults } from '@dev/databaseFaults';
 import { createFakeNetwork } from '@dev/network.fake';
@@ -59,14 +60,17 @@ export function createTestServices(options: OptionsStore, locale: Partial<Locale
   const connection = { ...adaptBetterSqlite(sqlite), close: () => Promise.resolve() };
   const databaseFile = { open: async () => connection, getUri: () => 'file:///nestkeep.db' };
 
+  const clock = createFakeClock(options);
+
   const services = {
     databaseFile: addDatabaseFaults(databaseFile, options),
     settingsStorage: createMemoryStorage(),
-    clock: createFakeClock(options),
+    clock,
     createId: randomUUID,
     getLocale: () => ({ ...US_LOCALE, ...locale }),
     notifications: createFakeNotifications(options),
     network: createFakeNetwork(options),
+    billing: createFakeBilling(options, { clock, createId: randomUUID }),
     files: createMemoryFiles(),
     DatePicker: TextDatePicker,
   } satisfies Services;

@@ -1,7 +1,12 @@
 import { addDays, getLocalDate } from '@/lib/domain/dates';
 
 import { HOUSEHOLD_NAMES } from '../households/sampleContext';
-import { DATABASE_FAULTS, type DeveloperOptions } from '../options';
+import {
+  BILLING_OUTCOMES,
+  DATABASE_FAULTS,
+  SUBSCRIPTIONS,
+  type DeveloperOptions,
+} from '../options';
 
 type Switch = {
   [Key in keyof DeveloperOptions]: {
@@ -50,6 +55,13 @@ export function listSwitches(): Switch[] {
         { value: true, label: 'online' },
         { value: false, label: 'offline' },
       ],
+    },
+    { key: 'subscription', label: 'Subscription', options: labelValues(SUBSCRIPTIONS) },
+    {
+      key: 'billingOutcome',
+      label: 'Store outcome',
+      hint: 'With slow, a call waits until another outcome is chosen.',
+      options: labelValues(BILLING_OUTCOMES),
     },
     { key: 'databaseFault', label: 'Database fault', options: labelValues(DATABASE_FAULTS) },
   ];

@@ -1,1 +1,27 @@
-export function useEntitlementSync(): void {}
+import { useCallback, useEffect } from 'react';
+
+import { useCurrentTime, useToday } from '@/hooks/useClock';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import { useIsPremium } from '@/hooks/usePremium';
+import { useServices } from '@/hooks/useServices';
+import { useStoreDispatch } from '@/hooks/useStoreDispatch';
+import { refreshEntitlement } from '@/store/subscription';
+
+/**
+ * Checks the subscription at launch, on foreground, on a store or connectivity change, and hourly.
+ * A failed check keeps the cached entitlement, and reapplies the offline grace to it.
+ */
+export function useEntitlementSync(): void {
+  const { billing, network } = useServices();
+  const dispatch = useStoreDispatch();
+  const today = useToday();
+  const currentHour = useCurrentTime().slice(0, 2);
+  const refresh = useCallback(() => void dispatch(refreshEntitlement()), [dispatch]);
+
+  // Keeps the status in the cache, so that no screen starts as locked while it loads.
+  useIsPremium();
+  useOnForeground(refresh);
+  useEffect(refresh, [refresh, today, currentHour]);
+  useEffect(() => billing.subscribe(refresh), [billing, refresh]);
+  useEffect(() => network.subscribe(refresh), [network, refresh]);
+}

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Locale } from '@/lib/domain/locale';
 
+import type { Billing } from './billing';
 import type { DatabaseFile } from './databaseFile';
 import type { DatePickerProps } from './datePicker';
 import type { Files } from './files';
@@ -19,6 +20,7 @@ export interface Services {
   getLocale(): Locale;
   notifications: Notifications;
   network: Network;
+  billing: Billing;
   files: Files;
   DatePicker: ComponentType<DatePickerProps>;
 }
