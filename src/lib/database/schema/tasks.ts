@@ -1,28 +1,18 @@
-import type { ClockTime, IsoDate } from '@/lib/domain/dates';
-import type { RepeatInterval } from '@/lib/domain/recurrence';
+import type { IsoDate } from '@/lib/domain/dates';
+import type { Task } from '@/lib/domain/tasks/task';
 
 import type { Instant } from './columnTypes';
 
+interface OccurrenceColumns {
+  taskId: string;
+  /** The task's assignee when the row was written. */
+  assigneeId: string;
+  occurrenceDate: IsoDate;
+}
+
 export interface TaskTables {
-  task: {
-    id: string;
-    title: string;
-    notes: string;
-    dueDate: IsoDate | null;
-    dueTime: ClockTime | null;
-    reminderMinutes: number | null;
-    assigneeId: string;
-    repeat: RepeatInterval | 'none';
-    anchorDay: number | null;
-    status: 'open' | 'done';
-    completedAt: Instant | null;
-    createdAt: Instant;
-  };
-  completion: {
-    id: string;
-    taskId: string;
-    assigneeId: string;
-    occurrenceDate: IsoDate;
-    completedAt: Instant;
-  };
+  task: Task;
+  completion: OccurrenceColumns & { id: string; completedAt: Instant };
+  /** A completion of the same occurrence takes precedence over this row. */
+  uncompletedOccurrence: OccurrenceColumns & { outcome: 'skipped' | 'missed' };
 }

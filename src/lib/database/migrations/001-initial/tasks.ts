@@ -16,18 +16,28 @@ export const TASK_STATEMENTS = [
     ${defineInstantColumn('createdAt')},
     CHECK ((dueDate IS NULL) = (anchorDay IS NULL)),
     CHECK (dueDate IS NOT NULL OR (repeat = 'none' AND dueTime IS NULL AND reminderMinutes IS NULL)),
-    CHECK ((status = 'done') = (completedAt IS NOT NULL))
+    CHECK ((status = 'done') = (completedAt IS NOT NULL)),
+    CHECK (status = 'open' OR repeat = 'none')
   ) STRICT`,
-  'CREATE INDEX task_status ON task (status, dueDate)',
+  'CREATE INDEX task_status ON task (status, completedAt, id)',
   'CREATE INDEX task_assignee ON task (assigneeId)',
+  // (taskId, occurrenceDate) is not unique: an edited dueDate can make a completed date due again.
   `CREATE TABLE completion (
     ${ID_COLUMN},
     taskId TEXT NOT NULL REFERENCES task (id) ON DELETE CASCADE,
     assigneeId TEXT NOT NULL REFERENCES person (id) ON DELETE CASCADE,
     ${defineDateColumn('occurrenceDate')},
-    ${defineInstantColumn('completedAt')},
-    UNIQUE (taskId, occurrenceDate)
+    ${defineInstantColumn('completedAt')}
   ) STRICT`,
+  'CREATE INDEX completion_task ON completion (taskId, occurrenceDate)',
   'CREATE INDEX completion_occurrenceDate ON completion (occurrenceDate)',
   'CREATE INDEX completion_completedAt ON completion (completedAt)',
+  `CREATE TABLE uncompletedOccurrence (
+    taskId TEXT NOT NULL REFERENCES task (id) ON DELETE CASCADE,
+    assigneeId TEXT NOT NULL REFERENCES person (id) ON DELETE CASCADE,
+    ${defineDateColumn('occurrenceDate')},
+    outcome TEXT NOT NULL CHECK (outcome IN ('skipped', 'missed')),
+    PRIMARY KEY (taskId, occurrenceDate)
+  ) STRICT`,
+  'CREATE INDEX uncompletedOccurrence_date ON uncompletedOccurrence (occurrenceDate)',
 ];

@@ -1,0 +1,134 @@
+import { getChoreChart, type ChoreChartRequest } from '@/lib/database/repositories/choreChart';
+import { listPeople } from '@/lib/database/repositories/people';
+import {
+  catchUpTask,
+  completeTask,
+  skipOccurrence,
+  undoCompletion,
+  undoDueDateChange,
+  type CompletionReference,
+  type DueDateChange,
+  type OccurrenceReference,
+} from '@/lib/database/repositories/taskOccurrences';
+import {
+  deleteTask,
+  findTask,
+  insertTask,
+  listEntriesDoneOn,
+  listFinishedEntries,
+  listOpenEntries,
+  updateTask,
+} from '@/lib/database/repositories/tasks';
+import { getLocalDate, type IsoDate } from '@/lib/domain/dates';
+import type { TaskDraft } from '@/lib/domain/tasks/task';
+import type { TaskEntry } from '@/lib/domain/tasks/taskList';
+
+import { api, createQueryFn } from './api';
+
+const FINISHED_PAGE_SIZE = 50;
+
+const tasksApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** The people, and the open tasks followed by what was done on `today`. */
+    getTaskList: build.query({
+      queryFn: createQueryFn(async ({ database }, today: IsoDate) => ({
+        people: await listPeople(database),
+        entries: [
+          ...(await listOpenEntries(database)),
+          ...(await listEntriesDoneOn(database, today)),
+        ],
+      })),
+      providesTags: ['Task', 'Person'],
+    }),
+    listFinishedEntries: build.infiniteQuery<TaskEntry[], void, number>({
+      infiniteQueryOptions: {
+        initialPageParam: 0,
+        getNextPageParam: (lastPage, _pages, offset) =>
+          lastPage.length === FINISHED_PAGE_SIZE ? offset + FINISHED_PAGE_SIZE : undefined,
+      },
+      queryFn: createQueryFn(({ database }, { pageParam }: { pageParam: number }) =>
+        listFinishedEntries(database, { offset: pageParam, limit: FINISHED_PAGE_SIZE }),
+      ),
+      providesTags: ['Task', 'Person'],
+    }),
+    /** `task` is null for a new task and for one that was deleted. */
+    getTaskEditorData: build.query({
+      queryFn: createQueryFn(async ({ database }, taskId: string | null) => ({
+        people: await listPeople(database),
+        task: taskId === null ? null : await findTask(database, taskId),
+      })),
+      providesTags: ['Task', 'Person'],
+    }),
+    getChoreChart: build.query({
+      queryFn: createQueryFn(({ database }, request: ChoreChartRequest) =>
+        getChoreChart(database, request),
+      ),
+      providesTags: ['Task', 'Person', 'Coparent', 'ParentingSchedule'],
+    }),
+    addTask: build.mutation({
+      queryFn: createQueryFn(({ database, createId, clock }, draft: TaskDraft) =>
+        insertTask(database, { ...draft, id: createId(), createdAt: clock.getNow().toISOString() }),
+      ),
+      invalidatesTags: ['Task'],
+    }),
+    updateTask: build.mutation({
+      queryFn: createQueryFn(({ database, clock }, edit: { taskId: string; draft: TaskDraft }) =>
+        updateTask(database, { ...edit, today: getLocalDate(clock.getNow()) }),
+      ),
+      invalidatesTags: ['Task'],
+    }),
+    deleteTask: build.mutation({
+      queryFn: createQueryFn(({ database }, taskId: string) => deleteTask(database, taskId)),
+      invalidatesTags: ['Task'],
+    }),
+    completeTask: build.mutation({
+      queryFn: createQueryFn(({ database, createId, clock }, occurrence: OccurrenceReference) =>
+        completeTask(database, {
+          ...occurrence,
+          completionId: createId(),
+          completedAt: clock.getNow().toISOString(),
+        }),
+      ),
+      invalidatesTags: ['Task'],
+    }),
+    undoCompletion: build.mutation({
+      queryFn: createQueryFn(({ database }, completion: CompletionReference) =>
+        undoCompletion(database, completion),
+      ),
+      invalidatesTags: ['Task'],
+    }),
+    skipOccurrence: build.mutation({
+      queryFn: createQueryFn(({ database }, occurrence: OccurrenceReference) =>
+        skipOccurrence(database, occurrence),
+      ),
+      invalidatesTags: ['Task'],
+    }),
+    catchUpTask: build.mutation({
+      queryFn: createQueryFn(({ database, clock }, occurrence: OccurrenceReference) =>
+        catchUpTask(database, { ...occurrence, today: getLocalDate(clock.getNow()) }),
+      ),
+      invalidatesTags: ['Task'],
+    }),
+    undoDueDateChange: build.mutation({
+      queryFn: createQueryFn(({ database }, change: DueDateChange) =>
+        undoDueDateChange(database, change),
+      ),
+      invalidatesTags: ['Task'],
+    }),
+  }),
+});
+
+export const {
+  useGetTaskListQuery,
+  useListFinishedEntriesInfiniteQuery,
+  useGetTaskEditorDataQuery,
+  useGetChoreChartQuery,
+  useAddTaskMutation,
+  useUpdateTaskMutation,
+  useDeleteTaskMutation,
+  useCompleteTaskMutation,
+  useUndoCompletionMutation,
+  useSkipOccurrenceMutation,
+  useCatchUpTaskMutation,
+  useUndoDueDateChangeMutation,
+} = tasksApi;
