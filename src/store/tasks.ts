@@ -13,6 +13,7 @@ import {
 import {
   deleteTask,
   findTask,
+  hasFinishedTasks,
   insertTask,
   listEntriesDoneOn,
   listFinishedEntries,
@@ -37,6 +38,7 @@ const tasksApi = api.injectEndpoints({
           ...(await listOpenEntries(database)),
           ...(await listEntriesDoneOn(database, today)),
         ],
+        hasFinishedTasks: await hasFinishedTasks(database),
       })),
       providesTags: ['Task', 'Person'],
     }),

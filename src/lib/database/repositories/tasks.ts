@@ -109,6 +109,10 @@ export async function listEntriesDoneOn(database: Database, date: IsoDate): Prom
   ];
 }
 
+export async function hasFinishedTasks(database: Database): Promise<boolean> {
+  return (await selectFinishedTasks(database).limit(1).executeTakeFirst()) !== undefined;
+}
+
 /** Lists a page of finished one-off tasks, most recently finished first. */
 export async function listFinishedEntries(
   database: Database,

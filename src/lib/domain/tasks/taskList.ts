@@ -1,4 +1,11 @@
-import { getWeekRange, type DateRange, type IsoDate } from '../dates';
+import {
+  getLocalDate,
+  getMonth,
+  getWeekRange,
+  type DateRange,
+  type IsoDate,
+  type IsoMonth,
+} from '../dates';
 import type { Person } from '../people';
 import { isOverdue, listDueDates, type LocalNow, type Task } from './task';
 
@@ -18,7 +25,7 @@ export interface TaskEntry {
 export type TaskFilter =
   { type: 'all' | 'today' | 'thisWeek' | 'overdue' } | { type: 'person'; personId: string };
 
-export type TaskGroupName = 'overdue' | 'today' | 'upcoming' | 'undated';
+type TaskGroupName = 'overdue' | 'today' | 'upcoming' | 'undated';
 
 export function isEntryOverdue(entry: TaskEntry, now: LocalNow): boolean {
   return !entry.isDone && isOverdue(entry.task, now);
@@ -63,4 +70,15 @@ export function groupEntries(
   };
   for (const entry of entries) groups[getGroupName(entry, now)].push(entry);
   return groups;
+}
+
+/** Groups finished tasks by the local month of `completedAt`, in the order of `entries`. */
+export function groupByFinishedMonth(entries: readonly TaskEntry[]): Map<IsoMonth, TaskEntry[]> {
+  const entriesByMonth = new Map<IsoMonth, TaskEntry[]>();
+  for (const entry of entries) {
+    if (entry.task.completedAt === null) continue;
+    const month = getMonth(getLocalDate(new Date(entry.task.completedAt)));
+    entriesByMonth.set(month, [...(entriesByMonth.get(month) ?? []), entry]);
+  }
+  return entriesByMonth;
 }

@@ -1,0 +1,85 @@
+import { defineScenes } from '../support/defineScenes';
+import type { AppDriver, AppSetup, Route } from '../support/fixtures';
+
+const TASKS_ROUTE: Route = ['Tabs', { screen: 'Tasks' }];
+const ALLOWED: AppSetup = { notificationPermission: 'granted' };
+const LIST = { ...ALLOWED, route: TASKS_ROUTE };
+const NEW_TASK = { ...ALLOWED, route: ['TaskEditor'] satisfies Route };
+const CHART = { route: ['ChoreChart'] satisfies Route };
+const FINISHED = { route: ['FinishedTasks'] satisfies Route };
+
+function scrollToNotes(app: AppDriver) {
+  return app.page.getByLabel('Notes').focus();
+}
+
+defineScenes('tasks', {
+  list: LIST,
+  'list-empty': { ...LIST, household: 'empty' },
+  'list-loading': { ...LIST, databaseFault: 'slowReads' },
+  'list-error': { ...LIST, databaseFault: 'failedReads' },
+  'list-stress': { ...LIST, household: 'stress' },
+  'list-denied': { ...LIST, notificationPermission: 'denied' },
+  'list-not-asked': { ...LIST, notificationPermission: 'undetermined' },
+  'list-completed': { ...LIST, prepare: (app) => app.press('Feed the cat', 'checkbox') },
+  'list-nothing-overdue': {
+    ...LIST,
+    async prepare(app) {
+      await app.press(/^Overdue/, 'radio');
+      await app.press('Sign field trip form', 'checkbox');
+    },
+  },
+  home: { prepare: (app) => app.getControl('Call the dentist', 'checkbox').focus() },
+  'home-empty': { household: 'empty' },
+  'editor-new': NEW_TASK,
+  'editor-invalid': { ...NEW_TASK, prepare: (app) => app.press('Save task') },
+  'editor-undated': { ...NEW_TASK, prepare: (app) => app.press('No date', 'radio') },
+  'editor-reminder': {
+    ...NEW_TASK,
+    async prepare(app) {
+      await app.press('15 min before', 'radio');
+      await scrollToNotes(app);
+    },
+  },
+  'editor-denied': { ...NEW_TASK, notificationPermission: 'denied', prepare: scrollToNotes },
+  'editor-save-failed': {
+    ...NEW_TASK,
+    databaseFault: 'diskFull',
+    async prepare(app) {
+      await app.fill('Title', 'Buy stamps');
+      await app.press('Save task');
+    },
+  },
+  'editor-away-days': {
+    ...LIST,
+    household: 'coparenting',
+    prepare: (app) => app.press(/^Feed the cat,/),
+  },
+  'editor-stress': {
+    ...LIST,
+    household: 'stress',
+    prepare: (app) => app.press(/^Sort the winter/),
+  },
+  'editor-finished': { ...LIST, prepare: (app) => app.press(/^Call the dentist,/) },
+  'editor-delete': {
+    ...LIST,
+    async prepare(app) {
+      await app.press(/^Feed the cat,/);
+      await app.press('Delete task');
+    },
+  },
+  'editor-deleted-task': { route: ['TaskEditor', { taskId: 'deleted' }] },
+  chart: CHART,
+  'chart-past-week': { ...CHART, prepare: (app) => app.press('Previous week') },
+  'chart-away-days': { ...CHART, household: 'coparenting' },
+  'chart-stress': { ...CHART, household: 'stress' },
+  'chart-empty': { ...CHART, household: 'empty' },
+  'chart-loading': { ...CHART, databaseFault: 'slowReads' },
+  'chart-error': { ...CHART, databaseFault: 'failedReads' },
+  finished: FINISHED,
+  'finished-empty': { ...FINISHED, household: 'empty' },
+  'settings-denied': {
+    notificationPermission: 'denied',
+    route: ['Settings'],
+    prepare: (app) => app.getControl('Open phone settings').focus(),
+  },
+});

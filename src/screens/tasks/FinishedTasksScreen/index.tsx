@@ -1,0 +1,44 @@
+import { EmptyState } from '@/components/EmptyState';
+import { GroupedList, type ListGroup } from '@/components/GroupedList';
+import { StackHeader } from '@/components/Header';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useDateFormatter } from '@/hooks/useSettings';
+import { groupByFinishedMonth, type TaskEntry } from '@/lib/domain/tasks/taskList';
+import { useListFinishedEntriesInfiniteQuery } from '@/store/tasks';
+
+import { TaskRow } from '../TaskRow';
+import { useTaskRows } from '../useTaskRows';
+
+export function FinishedTasksScreen() {
+  const { formatDate } = useDateFormatter();
+  const finishedQuery = useListFinishedEntriesInfiniteQuery();
+  const { entries, getRowProps } = useTaskRows(finishedQuery.data?.pages.flat() ?? []);
+  const groups = [...groupByFinishedMonth(entries)].map(([month, items]): ListGroup<TaskEntry> => ({
+    key: month,
+    header: { title: formatDate(month, 'monthWithYear') },
+    items,
+  }));
+
+  return (
+    <Screen header={<StackHeader title="Finished tasks" />}>
+      <QueryView query={finishedQuery} skeleton={[280, 220]}>
+        {() => (
+          <GroupedList
+            groups={groups}
+            getItemKey={(entry) => entry.key}
+            renderItem={(entry) => <TaskRow {...getRowProps(entry)} />}
+            onEndReached={() => finishedQuery.hasNextPage && void finishedQuery.fetchNextPage()}
+            ListEmptyComponent={
+              <EmptyState
+                icon="checkmark-done-outline"
+                title="Nothing finished yet"
+                message="One-time tasks land here once you check them off."
+              />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { UseFormReturn } from 'react-hook-form';
+
+import type { Deletion } from '@/components/EditorScreen';
+import { useToday } from '@/hooks/useClock';
+import { useEditor } from '@/hooks/useEditor';
+import type { IsoDate } from '@/lib/domain/dates';
+import type { Person } from '@/lib/domain/people';
+import { taskDraftSchema, type Task, type TaskDraft } from '@/lib/domain/tasks/task';
+import { useAddTaskMutation, useDeleteTaskMutation, useUpdateTaskMutation } from '@/store/tasks';
+
+export type TaskPrefill = Partial<Pick<TaskDraft, 'title' | 'notes' | 'assigneeId' | 'repeat'>>;
+
+export interface TaskFieldProps {
+  form: UseFormReturn<TaskDraft, unknown, TaskDraft>;
+}
+
+export interface TaskEditorInput {
+  /** Null for a new task. */
+  task: Task | null;
+  people: Person[];
+  prefill: TaskPrefill | undefined;
+}
+
+function getInitialDraft({ task, people, prefill }: TaskEditorInput, today: IsoDate): TaskDraft {
+  if (task) {
+    const { id, anchorDay, status, completedAt, createdAt, ...draft } = task;
+    return draft;
+  }
+  return {
+    title: prefill?.title ?? '',
+    notes: prefill?.notes ?? '',
+    assigneeId: prefill?.assigneeId ?? people.find(({ isSelf }) => isSelf)?.id ?? '',
+    dueDate: today,
+    dueTime: null,
+    reminderMinutes: null,
+    repeat: prefill?.repeat ?? 'none',
+  };
+}
+
+export function useTaskEditorController(input: TaskEditorInput) {
+  const { task } = input;
+  const today = useToday();
+  const [addTask] = useAddTaskMutation();
+  const [updateTask] = useUpdateTaskMutation();
+  const [deleteTask] = useDeleteTaskMutation();
+
+  const editor = useEditor({
+    schema: taskDraftSchema,
+    defaultValues: getInitialDraft(input, today),
+    save: (draft) =>
+      task ? updateTask({ taskId: task.id, draft }).unwrap() : addTask(draft).unwrap(),
+  });
+
+  if (!task) return { editor, deletion: undefined };
+  const deletion: Deletion = {
+    label: 'Delete task',
+    title: 'Delete this task?',
+    message:
+      task.repeat === 'none'
+        ? 'It will be removed from your list. This can’t be undone.'
+        : 'Its history on the chore chart goes with it. To keep that, set Repeat to Never instead.',
+    choices: [{ label: 'Delete', deleteRecord: () => deleteTask(task.id).unwrap() }],
+  };
+  return { editor, deletion };
+}
