@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const previewPort = Number(process.env.PREVIEW_PORT ?? 8090);
+import { PREVIEW_PORT } from './e2e/support/ports';
 
 export default defineConfig({
   fullyParallel: true,
@@ -10,7 +10,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL: `http://127.0.0.1:${previewPort}`,
+    baseURL: `http://127.0.0.1:${PREVIEW_PORT}`,
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
@@ -24,6 +24,9 @@ export default defineConfig({
     { name: 'bench', testDir: 'bench', testMatch: '**/*.bench.ts' },
   ],
   webServer: [
-    { command: `sirv dev/dist --host 127.0.0.1 --port ${previewPort} --quiet`, port: previewPort },
+    {
+      command: `sirv dev/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
+      port: PREVIEW_PORT,
+    },
   ],
 });

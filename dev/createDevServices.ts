@@ -6,8 +6,11 @@ import type { Services } from '@/lib/services';
 
 import { createFakeBilling } from './billing.fake';
 import { createFakeClock } from './clock.fake';
+import { createDevAiClient } from './createDevAiClient';
 import { addDatabaseFaults } from './databaseFaults';
+import { SAMPLE_DISCLOSURES } from './disclosures';
 import { browserFiles } from './files.browser';
+import { createFakeLocation } from './location.fake';
 import { createFakeNetwork } from './network.fake';
 import { createFakeNotifications } from './notifications.fake';
 import type { OptionsStore } from './options';
@@ -16,6 +19,7 @@ import { TextDatePicker } from './TextDatePicker';
 function createBrowserStandIns(options: OptionsStore): Partial<Services> {
   return {
     notifications: createFakeNotifications(options),
+    location: createFakeLocation(options),
     files: browserFiles,
     DatePicker: TextDatePicker,
     getLocale() {
@@ -29,12 +33,15 @@ function createBrowserStandIns(options: OptionsStore): Partial<Services> {
 
 export function createDevServices(options: OptionsStore): Services {
   const clock = createFakeClock(options);
+  const network = createFakeNetwork(options);
   return {
     ...DEVICE_ADAPTERS,
     databaseFile: addDatabaseFaults(DEVICE_ADAPTERS.databaseFile, options),
     clock,
-    network: createFakeNetwork(options),
+    network,
     billing: createFakeBilling(options, { ...DEVICE_ADAPTERS, clock }),
+    aiClient: createDevAiClient(options, network),
+    disclosures: SAMPLE_DISCLOSURES,
     ...(Platform.OS === 'web' && createBrowserStandIns(options)),
   };
 }

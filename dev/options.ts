@@ -21,6 +21,17 @@ export const BILLING_OUTCOMES = [
   'slow',
 ] as const;
 
+export const SERVER_FAULTS = [
+  'none',
+  'slow',
+  'serverError',
+  'malformed',
+  'premiumRequired',
+  'rateLimited',
+] as const;
+
+export const POSITIONS = ['columbus', 'midAtlantic', 'unavailable'] as const;
+
 /** The switches that the stand-ins read. */
 export interface DeveloperOptions {
   /** Local `YYYY-MM-DDTHH:mm` from which the clock runs, or null for the real time. */
@@ -34,6 +45,11 @@ export interface DeveloperOptions {
   subscription: (typeof SUBSCRIPTIONS)[number];
   /** With `slow`, a store call waits until this option changes. */
   billingOutcome: (typeof BILLING_OUTCOMES)[number];
+  serverFault: (typeof SERVER_FAULTS)[number];
+  /** Read at startup. Null selects port 3000 on Metro's host. */
+  serverUrl: string | null;
+  locationPermission: 'undetermined' | 'granted' | 'denied';
+  position: (typeof POSITIONS)[number];
   isPanelVisible: boolean;
 }
 
@@ -45,6 +61,10 @@ const DEFAULT_OPTIONS: DeveloperOptions = {
   databaseFault: 'none',
   subscription: 'none',
   billingOutcome: 'succeed',
+  serverFault: 'none',
+  serverUrl: null,
+  locationPermission: 'undetermined',
+  position: 'columbus',
   isPanelVisible: true,
 };
 

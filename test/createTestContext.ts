@@ -22,7 +22,7 @@ export interface TestSetup extends Partial<DeveloperOptions> {
 export async function createTestContext(setup: TestSetup = {}) {
   const { household = 'empty', rows = {}, settings, locale, ...developerOptions } = setup;
   const options = createOptionsStore({ now: `${TEST_TODAY}T09:00`, ...developerOptions });
-  const { services, connection } = createTestServices(options, locale);
+  const { services, connection, server } = createTestServices(options, locale);
   const database = await openDatabase(connection);
   const context = { ...services, database };
 
@@ -30,5 +30,5 @@ export async function createTestContext(setup: TestSetup = {}) {
   await seedEntitlement(context, options);
   await insertTestRows(database, rows);
   if (settings) await saveSettings(context, settings);
-  return { options, services, database, context };
+  return { options, services, database, context, server };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import BetterSqlite3 from 'better-sqlite3';
 
+import { createAiClient } from '@/lib/api/aiClient';
 import type { Locale } from '@/lib/domain/locale';
 import type { Services } from '@/lib/services';
 import type { Files, PickedFile, TextFile } from '@/lib/services/files';
@@ -9,11 +10,14 @@ import type { SettingsStorage } from '@/lib/services/settingsStorage';
 import { createFakeBilling } from '@dev/billing.fake';
 import { createFakeClock } from '@dev/clock.fake';
 import { addDatabaseFaults } from '@dev/databaseFaults';
+import { SAMPLE_DISCLOSURES } from '@dev/disclosures';
+import { createFakeLocation } from '@dev/location.fake';
 import { createFakeNetwork } from '@dev/network.fake';
 import { createFakeNotifications } from '@dev/notifications.fake';
 import type { OptionsStore } from '@dev/options';
 import { TextDatePicker } from '@dev/TextDatePicker';
 
+import { createFakeServer } from './fakeServer';
 import { adaptBetterSqlite } from './sqlite';
 
 const US_LOCALE: Locale = {
@@ -61,6 +65,8 @@ export function createTestServices(options: OptionsStore, locale: Partial<Locale
   const databaseFile = { open: async () => connection, getUri: () => 'file:///nestkeep.db' };
 
   const clock = createFakeClock(options);
+  const network = createFakeNetwork(options);
+  const server = createFakeServer(options);
 
   const services = {
     databaseFile: addDatabaseFaults(databaseFile, options),
@@ -69,10 +75,13 @@ export function createTestServices(options: OptionsStore, locale: Partial<Locale
     createId: randomUUID,
     getLocale: () => ({ ...US_LOCALE, ...locale }),
     notifications: createFakeNotifications(options),
-    network: createFakeNetwork(options),
+    network,
+    location: createFakeLocation(options),
     billing: createFakeBilling(options, { clock, createId: randomUUID }),
+    aiClient: createAiClient({ baseUrl: 'https://api.test', fetch: server.fetch, network }),
+    disclosures: SAMPLE_DISCLOSURES,
     files: createMemoryFiles(),
     DatePicker: TextDatePicker,
   } satisfies Services;
-  return { services, connection };
+  return { services, connection, server };
 }

@@ -4,6 +4,8 @@ import { HOUSEHOLD_NAMES } from '../households/sampleContext';
 import {
   BILLING_OUTCOMES,
   DATABASE_FAULTS,
+  POSITIONS,
+  SERVER_FAULTS,
   SUBSCRIPTIONS,
   type DeveloperOptions,
 } from '../options';
@@ -49,6 +51,12 @@ export function listSwitches(): Switch[] {
       options: labelValues(['undetermined', 'granted', 'denied']),
     },
     {
+      key: 'locationPermission',
+      label: 'Location permission (browser)',
+      options: labelValues(['undetermined', 'granted', 'denied']),
+    },
+    { key: 'position', label: 'Position (browser)', options: labelValues(POSITIONS) },
+    {
       key: 'isOnline',
       label: 'Connectivity',
       options: [
@@ -63,6 +71,7 @@ export function listSwitches(): Switch[] {
       hint: 'With slow, a call waits until another outcome is chosen.',
       options: labelValues(BILLING_OUTCOMES),
     },
+    { key: 'serverFault', label: 'Server fault', options: labelValues(SERVER_FAULTS) },
     { key: 'databaseFault', label: 'Database fault', options: labelValues(DATABASE_FAULTS) },
   ];
 }

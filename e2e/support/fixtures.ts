@@ -4,6 +4,8 @@ import type { RootRoutes } from '@/navigation/rootStack';
 import type { HouseholdName } from '@dev/households/sampleContext';
 import { OPTIONS_STORAGE_KEY, type DeveloperOptions } from '@dev/options';
 
+import { API_PORT } from './ports';
+
 export type Route = { [Name in keyof RootRoutes]: [Name, RootRoutes[Name]?] }[keyof RootRoutes];
 
 export interface AppSetup extends Partial<DeveloperOptions> {
@@ -39,6 +41,7 @@ function createAppDriver(page: Page) {
       const initialOptions = JSON.stringify({
         now: '2027-01-15T09:41',
         pendingHousehold: household,
+        serverUrl: `http://127.0.0.1:${API_PORT}`,
         isPanelVisible: false,
         ...options,
       });

@@ -7,10 +7,7 @@ import { useServices } from '@/hooks/useServices';
 import { useStoreDispatch } from '@/hooks/useStoreDispatch';
 import { refreshEntitlement } from '@/store/subscription';
 
-/**
- * Checks the subscription at launch, on foreground, on a store or connectivity change, and hourly.
- * A failed check keeps the cached entitlement, and reapplies the offline grace to it.
- */
+/** Checks the subscription at launch, on foreground, on a store or network change, and hourly. */
 export function useEntitlementSync(): void {
   const { billing, network } = useServices();
   const dispatch = useStoreDispatch();

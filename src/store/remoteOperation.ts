@@ -1,6 +1,4 @@
-import { createAsyncThunk } from '@reduxjs/toolkit';
-
-import { summarizeError, type ErrorSummary } from '@/lib/domain/errors';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
 import { api, type ALL_TAGS, type StoreContext } from './api';
 
@@ -9,35 +7,31 @@ export interface RemoteContext extends StoreContext {
   signal: AbortSignal;
 }
 
-interface RemoteOperationDefinition<Result, Argument> {
-  name: string;
-  run: (context: RemoteContext, argument: Argument) => Promise<Result>;
+export interface RemoteOperationDefinition<Result, Argument, Context = RemoteContext> {
+  run: (context: Context, argument: Argument) => Promise<Result>;
   /** Invalidated whether `run` succeeds or fails. */
   invalidatesTags?: (typeof ALL_TAGS)[number][];
 }
 
+export type RemoteOperation<Result, Argument> = (
+  argument: Argument,
+  signal?: AbortSignal,
+) => ThunkAction<Promise<Result>, unknown, StoreContext, UnknownAction>;
+
 /**
- * Defines an operation that waits for the app store or the server. It is a thunk because RTK Query
- * postpones every invalidation while any endpoint is pending, which would freeze all other screens.
+ * Defines an operation that waits for the app store, the server or the parent. It is a thunk because
+ * RTK Query postpones every invalidation while any endpoint is pending, which leaves screens stale.
  */
 export function createRemoteOperation<Result, Argument = void>({
-  name,
   run,
   invalidatesTags = [],
-}: RemoteOperationDefinition<Result, Argument>) {
-  return createAsyncThunk<Result, Argument, { serializedErrorType: ErrorSummary }>(
-    name,
-    async (argument, { extra, signal, dispatch }) => {
+}: RemoteOperationDefinition<Result, Argument>): RemoteOperation<Result, Argument> {
+  return (argument, signal = new AbortController().signal) =>
+    async (dispatch, _getState, context) => {
       try {
-        return await run({ ...(extra as StoreContext), signal }, argument);
+        return await run({ ...context, signal }, argument);
       } finally {
         dispatch(api.util.invalidateTags(invalidatesTags));
       }
-    },
-    { serializeError: summarizeError },
-  );
+    };
 }
-
-export type RemoteOperation<Result, Argument> = ReturnType<
-  typeof createRemoteOperation<Result, Argument>
->;

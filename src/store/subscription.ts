@@ -29,7 +29,7 @@ async function assertOnline({ network }: StoreContext): Promise<void> {
 }
 
 /** Caches the store's answer. Offline it is not asked, since it can answer from its own cache. */
-export async function updateEntitlement(
+async function updateEntitlement(
   context: StoreContext,
   requestEntitlement = () => context.billing.getEntitlement(),
 ): Promise<Entitlement> {
@@ -60,13 +60,12 @@ const subscriptionApi = api.injectEndpoints({
 export const { useGetSubscriptionQuery } = subscriptionApi;
 
 export const refreshEntitlement = createRemoteOperation({
-  name: 'refreshEntitlement',
-  run: (context) => updateEntitlement(context),
+  // A failed check keeps the cached entitlement, and the invalidation reapplies the grace to it.
+  run: (context) => updateEntitlement(context).catch(() => null),
   invalidatesTags: ['Entitlement'],
 });
 
 export const loadPlans = createRemoteOperation({
-  name: 'loadPlans',
   async run(context) {
     await assertOnline(context);
     const plans = await context.billing.getPlans();
@@ -76,14 +75,12 @@ export const loadPlans = createRemoteOperation({
 });
 
 export const purchasePlan = createRemoteOperation({
-  name: 'purchasePlan',
   run: (context, planId: PlanId) =>
     updateEntitlement(context, () => context.billing.purchase(planId)),
   invalidatesTags: ['Entitlement'],
 });
 
 export const restorePurchase = createRemoteOperation({
-  name: 'restorePurchase',
   async run(context) {
     const { premium } = await updateEntitlement(
       context,

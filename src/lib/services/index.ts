@@ -1,11 +1,14 @@
 import type { ComponentType } from 'react';
 
+import type { AiClient } from '@/lib/api/aiClient';
 import type { Locale } from '@/lib/domain/locale';
+import type { Disclosures } from '@/lib/releaseConfig';
 
 import type { Billing } from './billing';
 import type { DatabaseFile } from './databaseFile';
 import type { DatePickerProps } from './datePicker';
 import type { Files } from './files';
+import type { Location } from './location';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { SettingsStorage } from './settingsStorage';
@@ -20,7 +23,10 @@ export interface Services {
   getLocale(): Locale;
   notifications: Notifications;
   network: Network;
+  location: Location;
   billing: Billing;
+  aiClient: AiClient;
+  disclosures: Disclosures;
   files: Files;
   DatePicker: ComponentType<DatePickerProps>;
 }
