@@ -2,6 +2,8 @@ import { normalizeDigits } from './normalizeDigits';
 import { getSeparators } from './separators';
 
 const MAX_MAJOR_UNITS = 999_999_999;
+// Bounds the work of the patterns below on a long paste.
+const MAX_TEXT_LENGTH = 40;
 
 // An optional currency label on either side of the number: "$", "R$", "CHF", "kr.", "د.ك.".
 const LABEL = String.raw`(?:[\p{L}\p{M}]{1,5}[./]? ?|\p{Sc}){0,3}`;
@@ -48,6 +50,7 @@ function splitNumber(numberText: string, format: AmountFormat) {
 export function analyzeAmount(text: string, format: AmountFormat): number | AmountProblem {
   const normalizedText = normalizeDigits(text);
   if (normalizedText === '') return 'empty';
+  if (normalizedText.length > MAX_TEXT_LENGTH) return 'malformed';
   if (/^[^\d]*[-−–]/.test(normalizedText)) return 'notPositive';
 
   const [, , numberText, suffix = ''] = AMOUNT_PATTERN.exec(normalizedText) ?? [];
