@@ -5,6 +5,7 @@ import type { Services } from '@/lib/services';
 import { deviceDatabaseFile } from '@/lib/services/databaseFile';
 import { navigationRef } from '@/navigation/rootStack';
 
+import { seedEntitlement } from './billing.fake';
 import { createDevServices } from './createDevServices';
 import { loadHousehold } from './households/loadHousehold';
 import { createOptionsStore, OPTIONS_STORAGE_KEY, type OptionsStore } from './options';
@@ -31,6 +32,7 @@ export async function startDevEnvironment(): Promise<DevEnvironment> {
   if (pendingHousehold) {
     const database = await openDatabase(await deviceDatabaseFile.open());
     await loadHousehold({ ...services, database }, pendingHousehold);
+    await seedEntitlement({ ...services, database }, options);
     await database.destroy();
     options.update({ pendingHousehold: null });
   }

@@ -53,6 +53,7 @@ export function buildRecipe(overrides: Overrides<'recipe'> = {}): Tables['recipe
   return {
     id: randomUUID(),
     title: 'Rice bowls',
+    searchText: normalizeSearchText(overrides.title ?? 'Rice bowls'),
     servings: 4,
     prepMinutes: 25,
     ingredients: JSON.stringify([{ name: 'rice', qty: 200, unit: 'g' }]),

@@ -9,7 +9,7 @@ import { coparentingScreens } from '@/screens/coparenting/routes';
 import { learnScreens } from '@/screens/learn/routes';
 import { mealScreens } from '@/screens/meals/routes';
 import { moreScreens } from '@/screens/more/routes';
-import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { onboardingScreens } from '@/screens/onboarding/routes';
 import { premiumScreens } from '@/screens/premium/routes';
 import { recipeScreens } from '@/screens/recipes/routes';
 import { taskScreens } from '@/screens/tasks/routes';
@@ -47,7 +47,7 @@ export function RootNavigator() {
             {moreScreens}
           </>
         ) : (
-          <RootStack.Screen name="Onboarding" component={OnboardingScreen} />
+          onboardingScreens
         )}
       </RootStack.Navigator>
     </NavigationContainer>

@@ -37,6 +37,8 @@ interface OperationContext extends StoreContext {
 export const api = createApi({
   baseQuery: fakeBaseQuery<ErrorSummary>(),
   tagTypes: ALL_TAGS,
+  // By default one pending request, such as a 20 s AI call, would delay every invalidation.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

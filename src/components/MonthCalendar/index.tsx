@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { PeriodSelector } from '@/components/PeriodSelector';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -15,6 +16,7 @@ import {
   type IsoDate,
   type IsoMonth,
 } from '@/lib/domain/dates';
+import type { IconName } from '@/lib/theme/appearances';
 
 import { MIN_INSET_WINDOW_WIDTH, useStyles } from './style';
 
@@ -23,6 +25,7 @@ export interface DayDecoration {
   description?: string;
   /** Drawn under the day's number. */
   marker?: ReactNode;
+  cornerIcon?: IconName;
   backgroundColor?: string;
 }
 
@@ -45,7 +48,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
 
   function renderDay(date: IsoDate) {
     if (getMonth(date) !== month) return <View key={date} style={styles.column} />;
-    const { description, marker, backgroundColor } = getDayDecoration(date);
+    const { description, marker, cornerIcon, backgroundColor } = getDayDecoration(date);
     const isToday = date === today;
     const label = [formatDate(date, 'long'), isToday && 'today', description].filter(Boolean);
     const cellProps = { 'aria-label': label.join(', '), style: styles.column };
@@ -55,6 +58,11 @@ export function MonthCalendar(props: MonthCalendarProps) {
           {getDayOfMonth(date)}
         </Text>
         <View style={styles.marker}>{marker}</View>
+        {cornerIcon && (
+          <View style={styles.corner}>
+            <Icon name={cornerIcon} size={10} color="textSecondary" />
+          </View>
+        )}
       </View>
     );
     return onPressDay ? (

@@ -6,7 +6,7 @@ import { styles } from './style';
 
 interface PeriodSelectorProps {
   title: string;
-  unit: 'week' | 'month' | 'year';
+  unit: 'day' | 'week' | 'month' | 'year';
   onStep: (direction: -1 | 1) => void;
   isNextDisabled?: boolean;
 }

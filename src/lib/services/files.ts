@@ -5,6 +5,10 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
+// expo-document-picker copies each picked file into the first, and expo-print writes to the second.
+const LIBRARY_DIRECTORY_NAMES = ['DocumentPicker', 'Print'];
+// In points. iOS ignores the CSS @page margins that Android applies.
+const IOS_PAGE_MARGINS = { top: 44, right: 44, bottom: 44, left: 44 };
 
 export interface TextFile {
   fileName: string;
@@ -25,16 +29,13 @@ export interface Files {
   shareExistingFile(uri: string): Promise<void>;
   /** Resolves to null when the picker is cancelled. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the app's own copies of every shared or picked file. */
   deleteExportedFiles(): Promise<void>;
-}
-
-function getExportDirectory(): Directory {
-  return new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
 }
 
 /** Returns a path in the export directory at which no file exists. */
 function prepareExportFile(fileName: string): File {
-  const directory = getExportDirectory();
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   const file = new File(directory, fileName);
   if (file.exists) file.delete();
@@ -51,7 +52,7 @@ export const deviceFiles: Files = {
     await shareAsync(file.uri, { mimeType });
   },
   async sharePdf({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html });
+    const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
     const file = prepareExportFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
@@ -69,7 +70,9 @@ export const deviceFiles: Files = {
     return { byteCount: file.size, readText: () => file.text() };
   },
   async deleteExportedFiles() {
-    const directory = getExportDirectory();
-    if (directory.exists) directory.delete();
+    for (const name of [EXPORT_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

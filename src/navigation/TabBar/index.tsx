@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { spacing, useTheme } from '@/lib/theme';
 
+import { Scrim } from './Scrim';
 import { useStyles } from './style';
 
 const PILL_TABS = [
@@ -43,6 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) }]}
     >
+      <Scrim />
       <Touchable
         {...getTabProps('Home')}
         style={[styles.homeButton, isHomeSelected && styles.selectedHomeButton]}

@@ -1,0 +1,33 @@
+import { Card } from '@/components/Card';
+import { StackHeader } from '@/components/Header';
+import { IconTile } from '@/components/IconTile';
+import { Row } from '@/components/Layout';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { Text } from '@/components/Text';
+
+import { styles } from './style';
+import { PRIVACY_TOPICS } from './topics';
+
+export function PrivacyScreen() {
+  return (
+    <Screen header={<StackHeader title="Privacy" />}>
+      <ScrollContent>
+        {PRIVACY_TOPICS.map(({ icon, color, title, text }) => (
+          <Card key={title}>
+            <Row gap="md">
+              <IconTile icon={icon} color={color} />
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+            </Row>
+            <Text color="textSecondary">{text}</Text>
+          </Card>
+        ))}
+        <Text variant="caption" color="textSecondary" isCentered>
+          City names are from GeoNames, under CC BY 4.0.
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/lib/theme';
+
+export const styles = StyleSheet.create({
+  welcome: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  skipButton: { position: 'absolute', top: 0, right: 0 },
+  logo: { width: 96, height: 96, marginBottom: spacing.sm },
+  tagline: { maxWidth: 300 },
+  restoreRow: { justifyContent: 'center' },
+});

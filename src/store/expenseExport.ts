@@ -1,0 +1,43 @@
+import {
+  listExportedExpenses,
+  summarizeExportedExpenses,
+} from '@/lib/database/repositories/expenseExport';
+import { CATEGORY_NAMES } from '@/lib/domain/categories';
+import { formatCsv, formatCsvAmount } from '@/lib/domain/csv';
+import { getPeriodName, getPeriodRange, type ExportPeriod } from '@/lib/domain/exportPeriod';
+
+import { api, createQueryFn, type StoreContext } from './api';
+import { loadSettings } from './settings';
+
+const HEADER_ROW = ['Date', 'Category', 'Amount', 'Currency', 'Note'];
+
+async function exportExpenses(context: StoreContext, period: ExportPeriod) {
+  const { currency, amountFractionDigits } = await loadSettings(context);
+  const expenses = await listExportedExpenses(context.database, getPeriodRange(period));
+  const rows = expenses.map(({ date, categoryId, amount, note }) => [
+    date,
+    CATEGORY_NAMES[categoryId],
+    formatCsvAmount(amount, amountFractionDigits),
+    currency,
+    note,
+  ]);
+  await context.files.shareTextFile({
+    fileName: `nestkeep-expenses-${getPeriodName(period)}.csv`,
+    mimeType: 'text/csv',
+    text: formatCsv([HEADER_ROW, ...rows]),
+  });
+}
+
+const expenseExportApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    summarizeExport: build.query({
+      queryFn: createQueryFn(({ database }, period: ExportPeriod) =>
+        summarizeExportedExpenses(database, getPeriodRange(period)),
+      ),
+      providesTags: ['Expense'],
+    }),
+    exportExpenses: build.mutation({ queryFn: createQueryFn(exportExpenses) }),
+  }),
+});
+
+export const { useSummarizeExportQuery, useExportExpensesMutation } = expenseExportApi;
