@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { currencySchema } from './currency.js';
 import { premiumRequestSchema } from './entitlement.js';
 
 const MAX_ITEM_COUNT = 150;
@@ -14,10 +15,7 @@ const priceItemSchema = z
 export const pricesRequestSchema = premiumRequestSchema
   .extend({
     region: z.string().trim().min(1).max(120).nullable().describe('A city or region name.'),
-    currency: z
-      .string()
-      .regex(/^[A-Z]{3}$/)
-      .describe('An ISO 4217 code.'),
+    currency: currencySchema,
     items: z.array(priceItemSchema).min(1).max(MAX_ITEM_COUNT),
   })
   .meta({ id: 'PricesRequest' });
