@@ -1,8 +1,10 @@
-import type { CategoryTotal, MonthSummary } from '@/lib/domain/budget/monthSummary';
+import type { CategoryTotal, MonthOverview, MonthSummary } from '@/lib/domain/budget/monthSummary';
 import { getMonthRange, type IsoMonth } from '@/lib/domain/dates';
 
 import { sql } from '../kysely';
 import type { Database, Tables } from '../schema';
+
+import { findLatestCaps } from './categoryCaps';
 
 /** Sets the month's budget. A month that already has one keeps its id. */
 export async function saveMonthBudget(
@@ -14,6 +16,20 @@ export async function saveMonthBudget(
     .values(budget)
     .onConflict((conflict) => conflict.column('month').doUpdateSet({ amount: budget.amount }))
     .execute();
+}
+
+export async function deleteMonthBudget(database: Database, month: IsoMonth): Promise<void> {
+  await database.deleteFrom('monthBudget').where('month', '=', month).execute();
+}
+
+async function findLatestBudget(database: Database): Promise<number | null> {
+  const row = await database
+    .selectFrom('monthBudget')
+    .select('amount')
+    .orderBy('month', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.amount ?? null;
 }
 
 export async function getMonthSummary(database: Database, month: IsoMonth): Promise<MonthSummary> {
@@ -33,5 +49,14 @@ export async function getMonthSummary(database: Database, month: IsoMonth): Prom
     spent: categoryTotals.reduce((sum, total) => sum + total.amount, 0),
     expenseCount: categoryTotals.reduce((sum, total) => sum + total.expenseCount, 0),
     categoryTotals,
+  };
+}
+
+export async function getMonthOverview(database: Database, month: IsoMonth): Promise<MonthOverview> {
+  const summary = await getMonthSummary(database, month);
+  return {
+    ...summary,
+    latestBudget: summary.budget ?? (await findLatestBudget(database)),
+    latestCaps: await findLatestCaps(database, month),
   };
 }

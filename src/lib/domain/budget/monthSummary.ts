@@ -1,6 +1,8 @@
 import type { CategoryId } from '../categories';
 import type { IsoMonth } from '../dates';
 
+import type { MonthCaps } from './categoryCaps';
+
 export interface CategoryTotal {
   categoryId: CategoryId;
   amount: number;
@@ -14,4 +16,15 @@ export interface MonthSummary {
   expenseCount: number;
   /** The categories with spending, largest first. */
   categoryTotals: CategoryTotal[];
+}
+
+export interface MonthOverview extends MonthSummary {
+  /** The month's own budget, or else that of the latest month with one. */
+  latestBudget: number | null;
+  /** The month's own caps, or else those of the latest earlier month with any. */
+  latestCaps: MonthCaps | null;
+}
+
+export function getCategoryAmount(summary: MonthSummary, categoryId: CategoryId): number {
+  return summary.categoryTotals.find((total) => total.categoryId === categoryId)?.amount ?? 0;
 }
