@@ -52,7 +52,10 @@ export async function getMonthSummary(database: Database, month: IsoMonth): Prom
   };
 }
 
-export async function getMonthOverview(database: Database, month: IsoMonth): Promise<MonthOverview> {
+export async function getMonthOverview(
+  database: Database,
+  month: IsoMonth,
+): Promise<MonthOverview> {
   const summary = await getMonthSummary(database, month);
   return {
     ...summary,

@@ -1,5 +1,9 @@
+import { z } from 'zod';
+
 import type { CategoryId } from '../categories';
 import type { IsoMonth } from '../dates';
+import { createAmountSchema } from '../money/amountSchema';
+import type { AmountFormat } from '../money/parseAmount';
 
 import type { MonthCaps } from './categoryCaps';
 
@@ -25,6 +29,11 @@ export interface MonthOverview extends MonthSummary {
   latestCaps: MonthCaps | null;
 }
 
-export function getCategoryAmount(summary: MonthSummary, categoryId: CategoryId): number {
-  return summary.categoryTotals.find((total) => total.categoryId === categoryId)?.amount ?? 0;
+export function createBudgetSchema(amountFormat: AmountFormat) {
+  return z.object({ amount: createAmountSchema(amountFormat) });
+}
+
+export function getCategoryTotal(summary: MonthSummary, categoryId: CategoryId): CategoryTotal {
+  const total = summary.categoryTotals.find((candidate) => candidate.categoryId === categoryId);
+  return total ?? { categoryId, amount: 0, expenseCount: 0 };
 }

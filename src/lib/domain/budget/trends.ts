@@ -1,7 +1,7 @@
 import { CATEGORY_IDS, type CategoryId } from '../categories';
 import { addMonths, type IsoMonth } from '../dates';
 
-import { getCategoryAmount, type MonthSummary } from './monthSummary';
+import { getCategoryTotal, type MonthSummary } from './monthSummary';
 
 const TREND_MONTH_COUNT = 6;
 
@@ -36,9 +36,11 @@ export function listCategoryChanges(
 ): CategoryChange[] {
   return CATEGORY_IDS.map((categoryId) => ({
     categoryId,
-    amount: getCategoryAmount(summary, categoryId),
-    previousAmount: getCategoryAmount(previousSummary, categoryId),
+    amount: getCategoryTotal(summary, categoryId).amount,
+    previousAmount: getCategoryTotal(previousSummary, categoryId).amount,
   }))
     .filter(({ amount, previousAmount }) => amount > 0 || previousAmount > 0)
-    .sort((left, right) => right.amount - left.amount || right.previousAmount - left.previousAmount);
+    .sort(
+      (left, right) => right.amount - left.amount || right.previousAmount - left.previousAmount,
+    );
 }

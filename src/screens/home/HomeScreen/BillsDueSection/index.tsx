@@ -1,3 +1,1 @@
-export function BillsDueSection() {
-  return null;
-}
+export { BillsDueSoon as BillsDueSection } from '@/screens/budget/BillsDueSoon';
