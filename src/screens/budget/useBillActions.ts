@@ -22,7 +22,7 @@ export function useBillActions() {
 
   async function payBill(payment: BillPayment) {
     const expenseId = await savePayment(payment).unwrap();
-    if (expenseId === null) return;
+    if (!expenseId) return;
     offerUndo(`${formatAmount(payment.amount)} logged for ${payment.bill.name}`, () =>
       deleteExpense(expenseId).unwrap(),
     );
