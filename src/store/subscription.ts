@@ -4,7 +4,6 @@ import {
   getCachedEntitlement,
   saveCachedEntitlement,
 } from '@/lib/database/repositories/entitlement';
-import { AppError } from '@/lib/domain/errors';
 import {
   FREE_ENTITLEMENT,
   getSubscriptionStatus,
@@ -70,7 +69,7 @@ export const loadPlans = createRemoteOperation({
     await assertOnline(context);
     const plans = await context.billing.getPlans();
     if (plans.length === 0) throw new BillingError('storeUnreachable', 'store returned no plans');
-    return plans;
+    return plans.sort((first, second) => second.priceMicros - first.priceMicros);
   },
 });
 
@@ -86,7 +85,7 @@ export const restorePurchase = createRemoteOperation({
       context,
       async () => (await context.billing.restore()) ?? FREE_ENTITLEMENT,
     );
-    if (!premium) throw new AppError('nothingToRestore', 'store has no active subscription');
+    if (!premium) throw new BillingError('nothingToRestore', 'store has no active subscription');
   },
   invalidatesTags: ['Entitlement'],
 });

@@ -59,7 +59,9 @@ interface AiFailureProps {
 export function AiFailure({ errorCode, onRetry }: AiFailureProps) {
   const navigation = useNavigation();
   const failure = (FAILURES as Record<string, Failure>)[errorCode] ?? FAILURES.generationFailed;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(failure.title), [failure]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(failure.title);
+  }, [failure]);
 
   function getAction() {
     if (errorCode === 'premiumRequired') {

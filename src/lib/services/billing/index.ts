@@ -3,7 +3,11 @@ import type { Entitlement, PlanId } from '@/lib/domain/premium/entitlement';
 import type { Plan } from '@/lib/domain/premium/plans';
 
 export type BillingErrorCode =
-  'purchaseCancelled' | 'purchasePending' | 'purchaseRefused' | 'storeUnreachable';
+  | 'purchaseCancelled'
+  | 'purchasePending'
+  | 'purchaseRefused'
+  | 'nothingToRestore'
+  | 'storeUnreachable';
 
 export class BillingError extends AppError {
   // eslint-disable-next-line @typescript-eslint/no-useless-constructor -- It narrows `code`.
