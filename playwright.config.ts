@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
-import { PREVIEW_PORT } from './e2e/support/ports';
+import { findChromium } from './e2e/support/findChromium';
+import { API_PORT, PREVIEW_PORT } from './e2e/support/ports';
 
 export default defineConfig({
   fullyParallel: true,
@@ -16,7 +16,7 @@ export default defineConfig({
     colorScheme: 'dark',
     locale: 'en-US',
     timezoneId: 'America/New_York',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testMatch: '**/*.spec.ts' },
@@ -27,6 +27,11 @@ export default defineConfig({
     {
       command: `sirv dev/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
       port: PREVIEW_PORT,
+    },
+    {
+      command: 'npm run --silent dev:once --prefix server',
+      env: { HOST: '127.0.0.1', PORT: String(API_PORT) },
+      url: `http://127.0.0.1:${API_PORT}/health/ready`,
     },
   ],
 });

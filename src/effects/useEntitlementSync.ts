@@ -4,16 +4,15 @@ import { useCurrentTime, useToday } from '@/hooks/useClock';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useIsPremium } from '@/hooks/usePremium';
 import { useServices } from '@/hooks/useServices';
-import { useStoreDispatch } from '@/hooks/useStoreDispatch';
-import { refreshEntitlement } from '@/store/subscription';
+import { useRefreshEntitlementMutation } from '@/store/subscription';
 
 /** Checks the subscription at launch, on foreground, on a store or network change, and hourly. */
 export function useEntitlementSync(): void {
   const { billing, network } = useServices();
-  const dispatch = useStoreDispatch();
+  const [refreshEntitlement] = useRefreshEntitlementMutation();
   const today = useToday();
   const currentHour = useCurrentTime().slice(0, 2);
-  const refresh = useCallback(() => void dispatch(refreshEntitlement()), [dispatch]);
+  const refresh = useCallback(() => void refreshEntitlement(), [refreshEntitlement]);
 
   // Keeps the status in the cache, so that no screen starts as locked while it loads.
   useIsPremium();

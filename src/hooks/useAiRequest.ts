@@ -1,12 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
 
-import type { RemoteOperation } from '@/store/remoteOperation';
+import { summarizeError } from '@/lib/domain/errors';
 import { useUpdateSettingsMutation } from '@/store/settings';
-import { refreshEntitlement } from '@/store/subscription';
+import { useRefreshEntitlementMutation } from '@/store/subscription';
 
-import { useRemoteRequest, type RequestCallbacks } from './useRemoteRequest';
 import { useSettings } from './useSettings';
-import { useStoreDispatch } from './useStoreDispatch';
 
 export interface ConsentPrompt {
   /** Records the consent and starts the request. Rejects when the write fails. */
@@ -14,41 +13,79 @@ export interface ConsentPrompt {
   decline(): void;
 }
 
+/** What the trigger of an RTK Query mutation returns. */
+interface MutationCall<Result> {
+  abort(): void;
+  unwrap(): Promise<Result>;
+}
+
 /**
- * Runs an operation from `createAiOperation`, after consent. The screen passes `consentPrompt` to
- * `AiConsentSheet`, `cancel` to `AiProgress`, and `errorCode` to `AiFailure`.
+ * Runs a mutation built on `createAiQueryFn`: after consent, one call at a time, and only until the
+ * screen closes. `consentPrompt`, `cancel` and `errorCode` are for `AiConsentSheet`, `AiProgress`
+ * and `AiFailure`.
  */
 export function useAiRequest<Result, Argument>(
-  operation: RemoteOperation<Result, Argument>,
-  { onSuccess }: Pick<RequestCallbacks<Result>, 'onSuccess'> = {},
+  trigger: (argument: Argument) => MutationCall<Result>,
+  { onSuccess }: { onSuccess?: (result: Result) => void } = {},
 ) {
-  const dispatch = useStoreDispatch();
+  const dispatch = useDispatch();
   const { aiConsentGiven } = useSettings();
   const [updateSettings] = useUpdateSettingsMutation();
+  const [refreshEntitlement] = useRefreshEntitlementMutation();
+  const callRef = useRef<MutationCall<Result> | null>(null);
   const [heldCall, setHeldCall] = useState<{ argument: Argument } | null>(null);
-  const request = useRemoteRequest(operation, {
-    onSuccess,
-    onError(errorCode) {
+  const [isRunning, setIsRunning] = useState(false);
+  const [data, setData] = useState<Result>();
+  const [errorCode, setErrorCode] = useState<string | null>(null);
+
+  useEffect(() => () => callRef.current?.abort(), []);
+
+  async function run(argument: Argument) {
+    if (callRef.current) return;
+    const action = trigger(argument);
+    const call: MutationCall<Result> = typeof action === 'function' ? dispatch(action) : action;
+    callRef.current = call;
+    setIsRunning(true);
+    setErrorCode(null);
+    try {
+      const result = await call.unwrap();
+      setData(result);
+      onSuccess?.(result);
+    } catch (error) {
+      if (Object(error).name === 'AbortError') return;
+      const { code } = summarizeError(error);
+      setErrorCode(code);
       // The subscription has ended, or it has renewed and the cached proof is out of date.
-      if (errorCode === 'premiumRequired') void dispatch(refreshEntitlement());
-    },
-  });
+      if (code === 'premiumRequired') void refreshEntitlement();
+    } finally {
+      callRef.current = null;
+      setIsRunning(false);
+    }
+  }
 
   const consentPrompt: ConsentPrompt | null = heldCall && {
     async accept() {
       await updateSettings({ aiConsentGiven: true }).unwrap();
       setHeldCall(null);
-      request.start(heldCall.argument);
+      void run(heldCall.argument);
     },
     decline: () => setHeldCall(null),
   };
 
   return {
-    ...request,
     start(argument: Argument) {
-      if (aiConsentGiven) request.start(argument);
+      if (aiConsentGiven) void run(argument);
       else setHeldCall({ argument });
     },
+    /** Aborts a running call and clears the error. */
+    cancel() {
+      callRef.current?.abort();
+      setErrorCode(null);
+    },
+    isRunning,
+    /** The latest successful result, which a later failure does not clear. */
+    data,
+    errorCode,
     consentPrompt,
   };
 }

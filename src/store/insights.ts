@@ -3,7 +3,7 @@ import { getLastInsightResult, saveInsightResult } from '@/lib/database/reposito
 import { addMonths, type IsoMonth } from '@/lib/domain/dates';
 import { createInsightDetails } from '@/lib/domain/premium/insights';
 
-import { createAiOperation } from './aiOperation';
+import { createAiQueryFn } from './aiQueryFn';
 import { api, createQueryFn } from './api';
 
 const insightsApi = api.injectEndpoints({
@@ -15,18 +15,17 @@ const insightsApi = api.injectEndpoints({
       })),
       providesTags: ['Insight', 'Expense'],
     }),
+    generateInsights: build.mutation({
+      queryFn: createAiQueryFn(async ({ ai, database, clock, createId }, month: IsoMonth) => {
+        const summary = await getMonthSummary(database, month);
+        const previousSummary = await getMonthSummary(database, addMonths(month, -1));
+        const { items } = await ai.generateInsights(createInsightDetails(summary, previousSummary));
+        const createdAt = clock.getNow().toISOString();
+        await saveInsightResult(database, { id: createId(), month, items, createdAt });
+      }),
+      invalidatesTags: ['Insight'],
+    }),
   }),
 });
 
-export const { useGetInsightsQuery } = insightsApi;
-
-export const generateInsights = createAiOperation({
-  async run({ ai, database, clock, createId }, month: IsoMonth) {
-    const summary = await getMonthSummary(database, month);
-    const previousSummary = await getMonthSummary(database, addMonths(month, -1));
-    const { items } = await ai.generateInsights(createInsightDetails(summary, previousSummary));
-    const createdAt = clock.getNow().toISOString();
-    await saveInsightResult(database, { id: createId(), month, items, createdAt });
-  },
-  invalidatesTags: ['Insight'],
-});
+export const { useGetInsightsQuery, useGenerateInsightsMutation } = insightsApi;

@@ -3,8 +3,7 @@ import { findNearestCity } from '@/lib/domain/premium/region';
 import { loadCities } from '@/lib/loadCities';
 import { withTimeout } from '@/lib/withTimeout';
 
-import type { StoreContext } from './api';
-import { createRemoteOperation } from './remoteOperation';
+import { api, createQueryFn, type StoreContext } from './api';
 import { loadSettings, saveSettings } from './settings';
 
 const POSITION_TIMEOUT_MS = 5000;
@@ -27,13 +26,19 @@ export async function refreshRegion(context: StoreContext): Promise<string | nul
   return approxRegion;
 }
 
-export const enableLocation = createRemoteOperation({
-  async run(context) {
-    if (!(await context.location.requestPermission())) {
-      throw new AppError('locationDenied', 'location permission is denied');
-    }
-    await saveSettings(context, { locationEnabled: true });
-    await refreshRegion(context);
-  },
-  invalidatesTags: ['Settings'],
+const locationApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    enableLocation: build.mutation({
+      queryFn: createQueryFn(async (context) => {
+        if (!(await context.location.requestPermission())) {
+          throw new AppError('locationDenied', 'location permission is denied');
+        }
+        await saveSettings(context, { locationEnabled: true });
+        await refreshRegion(context);
+      }),
+      invalidatesTags: ['Settings'],
+    }),
+  }),
 });
+
+export const { useEnableLocationMutation } = locationApi;

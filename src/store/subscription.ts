@@ -14,7 +14,6 @@ import {
 import { BillingError } from '@/lib/services/billing';
 
 import { api, createQueryFn, type StoreContext } from './api';
-import { createRemoteOperation } from './remoteOperation';
 
 export interface Subscription extends Pick<Entitlement, 'plan' | 'expiresAt'> {
   status: SubscriptionStatus;
@@ -30,7 +29,7 @@ async function assertOnline({ network }: StoreContext): Promise<void> {
 /** Caches the store's answer. Offline it is not asked, since it can answer from its own cache. */
 async function updateEntitlement(
   context: StoreContext,
-  requestEntitlement = () => context.billing.getEntitlement(),
+  requestEntitlement: () => Promise<Entitlement>,
 ): Promise<Entitlement> {
   await assertOnline(context);
   const mutex = mutexesByBilling.get(context.billing) ?? new Mutex();
@@ -53,39 +52,46 @@ const subscriptionApi = api.injectEndpoints({
       }),
       providesTags: ['Entitlement'],
     }),
+    listPlans: build.query({
+      queryFn: createQueryFn(async (context) => {
+        await assertOnline(context);
+        const plans = await context.billing.getPlans();
+        if (plans.length === 0) throw new BillingError('storeUnreachable', 'store has no plans');
+        return plans.sort((first, second) => second.priceMicros - first.priceMicros);
+      }),
+      // Prices and trial eligibility must be current each time that the paywall opens.
+      keepUnusedDataFor: 0,
+    }),
+    refreshEntitlement: build.mutation({
+      queryFn: createQueryFn((context) =>
+        updateEntitlement(context, () => context.billing.getEntitlement()),
+      ),
+      // A failure invalidates too, which reapplies the offline grace to the cached entitlement.
+      invalidatesTags: ['Entitlement'],
+    }),
+    purchasePlan: build.mutation({
+      queryFn: createQueryFn((context, planId: PlanId) =>
+        updateEntitlement(context, () => context.billing.purchase(planId)),
+      ),
+      invalidatesTags: ['Entitlement'],
+    }),
+    restorePurchase: build.mutation({
+      queryFn: createQueryFn(async (context) => {
+        const { premium } = await updateEntitlement(
+          context,
+          async () => (await context.billing.restore()) ?? FREE_ENTITLEMENT,
+        );
+        if (!premium) throw new BillingError('nothingToRestore', 'no subscription is active');
+      }),
+      invalidatesTags: ['Entitlement'],
+    }),
   }),
 });
 
-export const { useGetSubscriptionQuery } = subscriptionApi;
-
-export const refreshEntitlement = createRemoteOperation({
-  // A failed check keeps the cached entitlement, and the invalidation reapplies the grace to it.
-  run: (context) => updateEntitlement(context).catch(() => null),
-  invalidatesTags: ['Entitlement'],
-});
-
-export const loadPlans = createRemoteOperation({
-  async run(context) {
-    await assertOnline(context);
-    const plans = await context.billing.getPlans();
-    if (plans.length === 0) throw new BillingError('storeUnreachable', 'store returned no plans');
-    return plans.sort((first, second) => second.priceMicros - first.priceMicros);
-  },
-});
-
-export const purchasePlan = createRemoteOperation({
-  run: (context, planId: PlanId) =>
-    updateEntitlement(context, () => context.billing.purchase(planId)),
-  invalidatesTags: ['Entitlement'],
-});
-
-export const restorePurchase = createRemoteOperation({
-  async run(context) {
-    const { premium } = await updateEntitlement(
-      context,
-      async () => (await context.billing.restore()) ?? FREE_ENTITLEMENT,
-    );
-    if (!premium) throw new BillingError('nothingToRestore', 'store has no active subscription');
-  },
-  invalidatesTags: ['Entitlement'],
-});
+export const {
+  useGetSubscriptionQuery,
+  useListPlansQuery,
+  useRefreshEntitlementMutation,
+  usePurchasePlanMutation,
+  useRestorePurchaseMutation,
+} = subscriptionApi;

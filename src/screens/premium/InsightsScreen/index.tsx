@@ -14,7 +14,7 @@ import { useDateFormatter } from '@/hooks/useSettings';
 import { addMonths } from '@/lib/domain/dates';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import type { StackScreenProps } from '@/navigation/rootStack';
-import { generateInsights, useGetInsightsQuery } from '@/store/insights';
+import { useGenerateInsightsMutation, useGetInsightsQuery } from '@/store/insights';
 
 import { InsightList } from './InsightList';
 
@@ -23,6 +23,7 @@ export function InsightsScreen({ navigation, route }: StackScreenProps<'Insights
   const { formatDate } = useDateFormatter();
   const isPremium = useIsPremium();
   const insightsQuery = useGetInsightsQuery(month);
+  const [generateInsights] = useGenerateInsightsMutation();
   const request = useAiRequest(generateInsights, { onSuccess: playConfirmationHaptic });
   const monthName = formatDate(month, 'month');
   const previousMonthName = formatDate(addMonths(month, -1), 'month');

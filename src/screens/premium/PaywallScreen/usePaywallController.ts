@@ -1,31 +1,28 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useAction } from '@/hooks/useAction';
 import { useIsPremium } from '@/hooks/usePremium';
-import { useRemoteRequest } from '@/hooks/useRemoteRequest';
 import { useToast } from '@/hooks/useToast';
+import { summarizeError } from '@/lib/domain/errors';
 import type { PlanId } from '@/lib/domain/premium/entitlement';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import type { StackScreenProps } from '@/navigation/rootStack';
 import {
-  loadPlans,
-  purchasePlan,
-  restorePurchase,
   useGetSubscriptionQuery,
+  useListPlansQuery,
+  usePurchasePlanMutation,
+  useRestorePurchaseMutation,
 } from '@/store/subscription';
 
 export function usePaywallController({ navigation, route }: StackScreenProps<'Paywall'>) {
   const showToast = useToast();
   const subscriptionQuery = useGetSubscriptionQuery();
+  const [purchasePlan, purchaseState] = usePurchasePlanMutation();
+  const [restorePurchase, restoreState] = useRestorePurchaseMutation();
   const isPremium = useIsPremium();
   const [wasPremiumOnOpen] = useState(isPremium);
   const [selectedPlanId, selectPlan] = useState<PlanId>('yearly');
-
-  const plansRequest = useRemoteRequest(loadPlans);
-  const purchaseRequest = useRemoteRequest(purchasePlan);
-  const restoreRequest = useRemoteRequest(restorePurchase, {
-    onSuccess: () => wasPremiumOnOpen && showToast({ message: 'Your subscription is up to date.' }),
-  });
 
   const destination = route.params?.destination;
   // Follows the entitlement, so that a restore and an approved pending purchase also continue.
@@ -42,33 +39,36 @@ export function usePaywallController({ navigation, route }: StackScreenProps<'Pa
   }, [shouldContinue]);
 
   const status = subscriptionQuery.data?.status;
+  // The offer also stays in place while the screen animates out.
   const isOfferVisible = status === 'none' || status === 'lapsed' || shouldContinue;
-  const requestPlans = useEffectEvent(() => plansRequest.start());
-  useEffect(() => {
-    if (isOfferVisible) requestPlans();
-  }, [isOfferVisible]);
+  const plansQuery = useListPlansQuery(undefined, { skip: !isOfferVisible });
+  const plans = plansQuery.data;
 
-  const plans = plansRequest.data;
+  const purchasing = useAction((planId: PlanId) => {
+    restoreState.reset();
+    return purchasePlan(planId);
+  });
+  const restoring = useAction(async () => {
+    purchaseState.reset();
+    const { error } = await restorePurchase();
+    if (!error && wasPremiumOnOpen) showToast({ message: 'Your subscription is up to date.' });
+  });
+  const error = purchaseState.error ?? restoreState.error;
+
   return {
     subscriptionQuery,
     isOfferVisible,
     plans,
-    hasPlansError: plansRequest.errorCode !== null,
-    reloadPlans: () => plansRequest.start(),
+    hasPlansError: plansQuery.isError && !plansQuery.isFetching,
+    reloadPlans: () => void plansQuery.refetch(),
     selectedPlan: plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0],
     selectPlan,
-    purchase(planId: PlanId) {
-      restoreRequest.cancel();
-      purchaseRequest.start(planId);
-    },
-    restore() {
-      purchaseRequest.cancel();
-      restoreRequest.start();
-    },
-    isPurchasing: purchaseRequest.isRunning,
-    isRestoring: restoreRequest.isRunning,
-    isBusy: purchaseRequest.isRunning || restoreRequest.isRunning || shouldContinue,
-    errorCode: purchaseRequest.errorCode ?? restoreRequest.errorCode,
+    purchase: purchasing.run,
+    restore: restoring.run,
+    isPurchasing: purchasing.isRunning,
+    isRestoring: restoring.isRunning,
+    isBusy: purchasing.isRunning || restoring.isRunning || shouldContinue,
+    errorCode: error && summarizeError(error).code,
   };
 }
 

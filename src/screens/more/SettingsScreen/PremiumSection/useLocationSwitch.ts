@@ -1,35 +1,32 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useInlineAction } from '@/hooks/useInlineAction';
 import { useOnForeground } from '@/hooks/useOnForeground';
-import { useRemoteRequest } from '@/hooks/useRemoteRequest';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
-import { useToast } from '@/hooks/useToast';
-import { getWriteErrorMessage } from '@/lib/domain/errors';
-import { enableLocation } from '@/store/location';
+import { useEnableLocationMutation } from '@/store/location';
 import { useUpdateSettingsMutation } from '@/store/settings';
 
 export function useLocationSwitch() {
   const { location } = useServices();
   const { locationEnabled, approxRegion } = useSettings();
-  const showToast = useToast();
+  const [isDenied, setIsDenied] = useState(false);
+  const [enableLocation] = useEnableLocationMutation();
   const [updateSettings] = useUpdateSettingsMutation();
   const disabling = useInlineAction(() =>
     updateSettings({ locationEnabled: false, approxRegion: null }).unwrap(),
   );
-  const enabling = useRemoteRequest(enableLocation, {
-    onError(code) {
-      if (code === 'locationDenied') return;
-      showToast({ message: getWriteErrorMessage({ code }), isError: true });
-    },
+  const enabling = useInlineAction(async () => {
+    const { error } = await enableLocation();
+    const wasDenied = error?.code === 'locationDenied';
+    setIsDenied(wasDenied);
+    if (error && !wasDenied) throw error;
   });
-  const isDenied = enabling.errorCode === 'locationDenied';
 
   /** Follows a permission that was granted or revoked in the system's settings. */
   async function syncWithPermission() {
     const hasPermission = await location.hasPermission();
-    if (hasPermission && isDenied) enabling.start();
+    if (hasPermission && isDenied) await enabling.run();
     if (!hasPermission && locationEnabled) await disabling.run();
   }
   const syncOnMount = useEffectEvent(syncWithPermission);
@@ -49,7 +46,7 @@ export function useLocationSwitch() {
       subtitle: getSubtitle(),
       isOn: locationEnabled || enabling.isRunning,
       disabled: enabling.isRunning,
-      onChange: (isOn: boolean) => (isOn ? enabling.start() : void disabling.run()),
+      onChange: (isOn: boolean) => void (isOn ? enabling : disabling).run(),
     },
   };
 }
