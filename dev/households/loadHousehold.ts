@@ -2,7 +2,7 @@ import { createHousehold } from '@/lib/database/repositories/household';
 import { insertChild } from '@/lib/database/repositories/people';
 import { deleteAllRows } from '@/lib/database/tables';
 import { runInTransaction } from '@/lib/database/transaction';
-import { getLocalDate } from '@/lib/domain/dates';
+import { addMonths, getLocalDate, getMonth } from '@/lib/domain/dates';
 import { createDefaultSettings } from '@/lib/domain/settings';
 import { removeSettings, writeSettings } from '@/lib/services/settingsStorage';
 import type { StoreContext } from '@/store/api';
@@ -36,6 +36,14 @@ function createRandomSequence(): () => number {
   };
 }
 
+async function deleteOlderHistory({ database, today }: Pick<SampleContext, 'database' | 'today'>) {
+  const firstMonth = addMonths(getMonth(today), -1);
+  await database.deleteFrom('monthBudget').where('month', '<', firstMonth).execute();
+  await database.deleteFrom('expense').where('date', '<', firstMonth).execute();
+  await database.deleteFrom('mealEntry').where('date', '<', firstMonth).execute();
+  await database.deleteFrom('completion').where('occurrenceDate', '<', firstMonth).execute();
+}
+
 async function insertFamilyRecords(context: Omit<SampleContext, 'getRandom'>) {
   const { database, name, childIds } = context;
   const firstName = name === 'stress' ? 'Wilhelmina-Josephine Alexandra' : 'Mia';
@@ -44,6 +52,7 @@ async function insertFamilyRecords(context: Omit<SampleContext, 'getRandom'>) {
   for (const insertRecords of RECORD_INSERTERS) {
     await insertRecords({ ...context, getRandom: createRandomSequence() });
   }
+  if (name === 'oneMonth') await deleteOlderHistory(context);
 }
 
 /** Replaces all stored data with a sample household whose dates are relative to the clock. */

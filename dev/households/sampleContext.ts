@@ -7,6 +7,7 @@ import type { IsoDate } from '@/lib/domain/dates';
  * - typical: a parent and two children, with recent history.
  * - coparenting: typical, with a co-parent, a schedule and shared costs.
  * - stress: the longest names and titles, the largest amounts, and a co-parent.
+ * - oneMonth: typical, with only the previous month as history.
  * - tenYears: typical, with ten years of older history.
  */
 export const HOUSEHOLD_NAMES = [
@@ -15,6 +16,7 @@ export const HOUSEHOLD_NAMES = [
   'typical',
   'coparenting',
   'stress',
+  'oneMonth',
   'tenYears',
 ] as const;
 
