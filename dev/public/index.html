@@ -25,6 +25,10 @@
         outline: none;
         scrollbar-width: none;
       }
+      /* react-native-web ignores thumbColor on a switch that is on. */
+      [style*='rgb(0, 150, 136)'] {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

@@ -38,9 +38,7 @@ export function CurrencyScreen({ navigation }: StackScreenProps<'Currency'>) {
         ListHeaderComponent={
           <Column gap="sm">
             <SearchField label="Search currencies" value={query} onChangeText={setQuery} />
-            {onboarded && (
-              <FieldMessage hint="Only the symbol changes. Your amounts aren’t converted." />
-            )}
+            {onboarded && <FieldMessage hint="Amounts are relabeled, not converted." />}
           </Column>
         }
         ListEmptyComponent={

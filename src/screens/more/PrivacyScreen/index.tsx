@@ -1,3 +1,4 @@
+import { AiDataList } from '@/components/AiDataList';
 import { Card } from '@/components/Card';
 import { StackHeader } from '@/components/Header';
 import { IconTile } from '@/components/IconTile';
@@ -13,7 +14,7 @@ export function PrivacyScreen() {
   return (
     <Screen header={<StackHeader title="Privacy" />}>
       <ScrollContent>
-        {PRIVACY_TOPICS.map(({ icon, color, title, text }) => (
+        {PRIVACY_TOPICS.map(({ icon, color, title, text, listsAiData }) => (
           <Card key={title}>
             <Row gap="md">
               <IconTile icon={icon} color={color} />
@@ -22,6 +23,7 @@ export function PrivacyScreen() {
               </Text>
             </Row>
             <Text color="textSecondary">{text}</Text>
+            {listsAiData && <AiDataList />}
           </Card>
         ))}
         <Text variant="caption" color="textSecondary" isCentered>

@@ -3,6 +3,7 @@ import { palette, type Appearance } from '@/lib/theme/appearances';
 interface PrivacyTopic extends Appearance {
   title: string;
   text: string;
+  listsAiData?: boolean;
 }
 
 export const PRIVACY_TOPICS: PrivacyTopic[] = [
@@ -16,7 +17,8 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
     icon: 'sparkles',
     color: palette.purple,
     title: 'What AI features send',
-    text: 'Recipes send your diet, allergies, prep time, household size and meal type. Insights send your budget and category totals for two months. Prices send your grocery items, currency and region. Each request also carries a random install ID and your store’s proof of purchase. Notes, names and dates are never sent, and our server keeps none of what you ask.',
+    text: 'Only when you ask, and only what’s listed here, along with a random install ID and your store’s proof of purchase. Our server passes the details to an AI provider and keeps none of them. Notes, names and dates are never sent.',
+    listsAiData: true,
   },
   {
     icon: 'location',

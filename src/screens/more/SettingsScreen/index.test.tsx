@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createBackupText } from '@/store/backup';
 import { loadSettings } from '@/store/settings';
@@ -99,7 +99,9 @@ describe('restore', () => {
     await press('Restore a backup');
     await press('Restore');
 
-    expect(services.notifications.listScheduled()).toMatchObject([{ taskId: task.id }]);
+    await waitFor(() =>
+      expect(services.notifications.listScheduled()).toMatchObject([{ taskId: task.id }]),
+    );
   });
 
   it.each([

@@ -45,7 +45,7 @@ export function OnboardingScreen() {
           name="budget"
           label="Monthly budget"
           placeholder="Optional"
-          hint="A rough guess is fine. You can change it anytime."
+          hint="A rough guess is fine for now."
         />
         <Row wraps gap="xs" style={styles.restoreRow}>
           <Text variant="caption" color="textSecondary">

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   skipButton: { position: 'absolute', top: 0, right: 0 },
-  logo: { width: 96, height: 96, marginBottom: spacing.sm },
+  logo: { width: 88, height: 88, marginBottom: spacing.xs },
   tagline: { maxWidth: 300 },
   restoreRow: { justifyContent: 'center' },
 });
