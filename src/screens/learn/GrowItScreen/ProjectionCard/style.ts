@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/lib/theme';
+
+export const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  total: { flexGrow: 1, minWidth: '45%', gap: 1 },
+});
