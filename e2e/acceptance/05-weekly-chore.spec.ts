@@ -5,7 +5,7 @@ test('ticking a weekly chore saves one completion and moves it 7 days ahead', as
   await app.open({ now: '2027-01-15T09:41' });
   await app.press('Tasks', 'tab');
   await addChild(app, 'Mia');
-  await addTask(app, 'Water plants', { choices: ['Mia', 'Weekly'] });
+  await addTask(app, 'Water plants', { assignee: 'Mia', repeat: 'Weekly' });
 
   await app.getControl('Water plants', 'checkbox').dblclick({ delay: 80 });
 

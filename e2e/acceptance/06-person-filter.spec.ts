@@ -6,7 +6,7 @@ test('a child’s chip lists only that child’s tasks', async ({ app }) => {
   await app.press('Tasks', 'tab');
   await addChild(app, 'Mia');
   await addTask(app, 'Call the dentist');
-  await addTask(app, 'Feed the cat', { choices: ['Mia'] });
+  await addTask(app, 'Feed the cat', { assignee: 'Mia' });
 
   await app.press('Mia', 'radio');
 

@@ -10,8 +10,7 @@ test('a denied permission disables the reminder field and a banner says why', as
   await app.press('Add task');
   await app.fill('Title', 'Call the dentist');
 
-  const reminderField = app.page.getByRole('radiogroup', { name: 'Reminder' });
-  await expect(reminderField.getByRole('radio', { disabled: true })).toHaveCount(5);
+  await expect(app.getControl('Reminder, None')).toBeDisabled();
   await expect(app.getText(EXPLANATION)).toBeVisible();
   await app.press('Save task');
   await expect(app.getControl('Call the dentist', 'checkbox')).toBeVisible();

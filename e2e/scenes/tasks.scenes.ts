@@ -20,12 +20,19 @@ defineScenes('tasks', {
   'list-stress': { ...LIST, household: 'stress' },
   'list-denied': { ...LIST, notificationPermission: 'denied' },
   'list-not-asked': { ...LIST, notificationPermission: 'undetermined' },
-  'list-completed': { ...LIST, prepare: (app) => app.press('Feed the cat', 'checkbox') },
+  'list-completed': {
+    ...LIST,
+    async prepare(app) {
+      await app.press('Feed the cat', 'checkbox');
+      await app.getText('2 of 3 done').waitFor();
+    },
+  },
   'list-nothing-overdue': {
     ...LIST,
     async prepare(app) {
       await app.press(/^Overdue/, 'radio');
       await app.press('Sign field trip form', 'checkbox');
+      await app.getText('Nothing overdue').waitFor();
     },
   },
   home: { prepare: (app) => app.getControl('Call the dentist', 'checkbox').focus() },
@@ -33,10 +40,12 @@ defineScenes('tasks', {
   'editor-new': NEW_TASK,
   'editor-invalid': { ...NEW_TASK, prepare: (app) => app.press('Save task') },
   'editor-undated': { ...NEW_TASK, prepare: (app) => app.press('No date', 'radio') },
+  'editor-repeat-sheet': { ...NEW_TASK, prepare: (app) => app.press('Repeat, Never') },
   'editor-reminder': {
     ...NEW_TASK,
     async prepare(app) {
-      await app.press('15 min before', 'radio');
+      await app.press('Reminder, None');
+      await app.press('15 minutes before', 'radio');
       await scrollToNotes(app);
     },
   },

@@ -73,11 +73,7 @@ export function ChoreChartScreen({ navigation }: StackScreenProps<'ChoreChart'>)
                 awayDates={awayDates}
               />
             ))}
-            {personCharts.length === 0 ? (
-              emptyState
-            ) : (
-              <ChartLegend hasAwayDates={awayDates.length > 0} />
-            )}
+            {personCharts.length === 0 ? emptyState : <ChartLegend />}
           </ScrollContent>
         )}
       </QueryView>

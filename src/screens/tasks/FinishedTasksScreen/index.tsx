@@ -3,6 +3,7 @@ import { GroupedList, type ListGroup } from '@/components/GroupedList';
 import { StackHeader } from '@/components/Header';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useDateFormatter } from '@/hooks/useSettings';
 import { groupByFinishedMonth, type TaskEntry } from '@/lib/domain/tasks/taskList';
 import { useListFinishedEntriesInfiniteQuery } from '@/store/tasks';
@@ -23,21 +24,24 @@ export function FinishedTasksScreen() {
   return (
     <Screen header={<StackHeader title="Finished tasks" />}>
       <QueryView query={finishedQuery} skeleton={[280, 220]}>
-        {() => (
-          <GroupedList
-            groups={groups}
-            getItemKey={(entry) => entry.key}
-            renderItem={(entry) => <TaskRow {...getRowProps(entry)} />}
-            onEndReached={() => finishedQuery.hasNextPage && void finishedQuery.fetchNextPage()}
-            ListEmptyComponent={
+        {() =>
+          groups.length > 0 ? (
+            <GroupedList
+              groups={groups}
+              getItemKey={(entry) => entry.key}
+              renderItem={(entry) => <TaskRow {...getRowProps(entry)} />}
+              onEndReached={() => finishedQuery.hasNextPage && void finishedQuery.fetchNextPage()}
+            />
+          ) : (
+            <ScrollContent>
               <EmptyState
                 icon="checkmark-done-outline"
                 title="Nothing finished yet"
                 message="One-time tasks land here once you check them off."
               />
-            }
-          />
-        )}
+            </ScrollContent>
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -10,7 +10,7 @@ const BANNER_TEXTS: Record<ReminderBlocker, { title: string; message: string; la
   },
   undetermined: {
     title: 'Allow reminders?',
-    message: 'Nestkeep needs your OK before a reminder can ring.',
+    message: 'They need your OK before they can ring.',
     label: 'Allow notifications',
   },
   switchedOff: {

@@ -10,7 +10,6 @@ import { useGetTaskEditorDataQuery } from '@/store/tasks';
 
 import { AssigneeField } from './AssigneeField';
 import { OccurrenceActions } from './OccurrenceActions';
-import { ReminderField } from './ReminderField';
 import { ScheduleFields } from './ScheduleFields';
 import { useTaskEditorController, type TaskEditorInput } from './useTaskEditorController';
 
@@ -35,9 +34,8 @@ function TaskForm({ title, ...input }: TaskEditorInput & { title: string }) {
         autoFocus={!task && !prefill?.title}
         enterKeyHint="done"
       />
-      <AssigneeField form={form} people={people} />
-      <ScheduleFields form={form} />
-      <ReminderField form={form} />
+      <AssigneeField control={form.control} people={people} />
+      <ScheduleFields control={form.control} />
       <TextField
         control={form.control}
         name="notes"

@@ -1,4 +1,4 @@
-import type { UseFormReturn } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
 import type { Deletion } from '@/components/EditorScreen';
 import { useToday } from '@/hooks/useClock';
@@ -11,7 +11,7 @@ import { useAddTaskMutation, useDeleteTaskMutation, useUpdateTaskMutation } from
 export type TaskPrefill = Partial<Pick<TaskDraft, 'title' | 'notes' | 'assigneeId' | 'repeat'>>;
 
 export interface TaskFieldProps {
-  form: UseFormReturn<TaskDraft, unknown, TaskDraft>;
+  control: Control<TaskDraft, unknown, TaskDraft>;
 }
 
 export interface TaskEditorInput {

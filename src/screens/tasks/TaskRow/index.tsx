@@ -31,7 +31,9 @@ export interface TaskRowProps {
 function formatDueText({ task, dueDate }: TaskEntry, today: IsoDate, formatter: DateFormatter) {
   if (dueDate === null) return '';
   const dateText = formatter.formatRelativeDate(dueDate, today);
-  return task.dueTime ? `${dateText}, ${formatter.formatTime(task.dueTime)}` : dateText;
+  if (task.dueTime === null) return dateText;
+  const timeText = formatter.formatTime(task.dueTime);
+  return dueDate === today ? timeText : `${dateText}, ${timeText}`;
 }
 
 export function TaskRow(props: TaskRowProps) {
@@ -79,27 +81,36 @@ export function TaskRow(props: TaskRowProps) {
               {task.title}
             </Text>
             <Row wraps gap="xs" style={styles.details}>
-              <Text variant="caption" color="textSecondary" style={styles.caption}>
-                {dueText ? `${assignee.name} · ` : assignee.name}
-                <Text variant="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
+              <Text variant="caption" color="textSecondary" style={styles.shrinking}>
+                {dueText ? `${assignee.name} ·` : assignee.name}
+              </Text>
+              <Row gap="xs" style={styles.shrinking}>
+                <Text
+                  variant="caption"
+                  color={isOverdue ? 'danger' : 'textSecondary'}
+                  style={styles.shrinking}
+                >
                   {dueText}
                 </Text>
-              </Text>
-              {repeatLabel && <Icon name="repeat" size={15} color="textSecondary" />}
-              {hasReminder && <Icon name="notifications-outline" size={13} color="textSecondary" />}
+                {repeatLabel && <Icon name="repeat" size={15} color="textSecondary" />}
+                {hasReminder && (
+                  <Icon name="notifications-outline" size={13} color="textSecondary" />
+                )}
+              </Row>
             </Row>
           </View>
           <Avatar person={assignee} />
         </Touchable>
       </View>
       {isOverdue && repeatLabel && (
-        <Row wraps gap="lg" style={styles.actions}>
+        <Row wraps style={styles.actions}>
           <Button
             variant="link"
             label="Skip"
             aria-label={`Skip ${task.title}`}
             disabled={isLocked}
             onPress={onSkip}
+            style={styles.skipButton}
           />
           {canCatchUp(task, now.today) && (
             <Button

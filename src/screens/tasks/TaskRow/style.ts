@@ -20,6 +20,7 @@ export const styles = StyleSheet.create({
   text: { flex: 1, gap: 1 },
   doneTitle: { textDecorationLine: 'line-through' },
   details: { rowGap: 0 },
-  caption: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
   actions: { rowGap: 0, marginTop: -10, paddingLeft: CHECKBOX_WIDTH - spacing.xs },
+  skipButton: { justifyContent: 'flex-start' },
 });

@@ -7,6 +7,7 @@ import { TabHeader } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
 import type { TaskFilter } from '@/lib/domain/tasks/taskList';
 
 import { ReminderBanner } from '../ReminderBanner';
@@ -46,6 +47,7 @@ export function TasksScreen() {
       />
     </>
   );
+  const banner = bannerAccess && <ReminderBanner {...bannerAccess} />;
   const finishedTasksLink = (
     <Button
       variant="link"
@@ -63,22 +65,27 @@ export function TasksScreen() {
     >
       <FilterChips {...filterChips} />
       <QueryView query={listQuery} skeleton={[96, 220, 160]}>
-        {() => (
-          <GroupedList
-            // Each filter starts at the top of its list.
-            key={JSON.stringify(filterChips.filter)}
-            groups={groups}
-            getItemKey={(entry) => entry.key}
-            renderItem={(entry) => <TaskRow {...getRowProps(entry)} />}
-            ListHeaderComponent={bannerAccess && <ReminderBanner {...bannerAccess} />}
-            ListEmptyComponent={
-              <EmptyState icon="checkmark-circle-outline" {...EMPTY_TEXTS[filterType]} />
-            }
-            ListFooterComponent={
-              filterType === 'all' && listQuery.data?.hasFinishedTasks ? finishedTasksLink : null
-            }
-          />
-        )}
+        {({ hasFinishedTasks }) => {
+          const footer = filterType === 'all' && hasFinishedTasks ? finishedTasksLink : null;
+          return groups.some(({ items }) => items.length > 0) ? (
+            <GroupedList
+              // Each filter starts at the top of its list.
+              key={JSON.stringify(filterChips.filter)}
+              groups={groups}
+              getItemKey={(entry) => entry.key}
+              renderItem={(entry) => <TaskRow {...getRowProps(entry)} />}
+              ListHeaderComponent={banner}
+              ListFooterComponent={footer}
+            />
+          ) : (
+            <ScrollContent>
+              {banner}
+              <EmptyState icon="checkmark-circle-outline" {...EMPTY_TEXTS[filterType]}>
+                {footer}
+              </EmptyState>
+            </ScrollContent>
+          );
+        }}
       </QueryView>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { AwayLegend } from '@/components/AwayMarker';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import type { OccurrenceStatus } from '@/lib/domain/tasks/choreChart';
@@ -10,14 +11,12 @@ const LEGEND_ITEMS: { status: OccurrenceStatus; label: string }[] = [
   { status: 'due', label: 'Due' },
   { status: 'missed', label: 'Missed' },
   { status: 'skipped', label: 'Skipped' },
-  { status: 'away', label: 'Away' },
 ];
 
-export function ChartLegend({ hasAwayDates }: { hasAwayDates: boolean }) {
-  const items = LEGEND_ITEMS.filter(({ status }) => hasAwayDates || status !== 'away');
+export function ChartLegend() {
   return (
     <Row wraps gap="md" style={styles.legend}>
-      {items.map(({ status, label }) => (
+      {LEGEND_ITEMS.map(({ status, label }) => (
         <Row key={status} gap="xs">
           <StatusMark status={status} size={16} />
           <Text variant="caption" color="textSecondary">
@@ -25,6 +24,7 @@ export function ChartLegend({ hasAwayDates }: { hasAwayDates: boolean }) {
           </Text>
         </Row>
       ))}
+      <AwayLegend />
     </Row>
   );
 }

@@ -4,11 +4,11 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useToday } from '@/hooks/useClock';
 import { useDateFormatter } from '@/hooks/useSettings';
-import { getDayOfMonth, type IsoDate } from '@/lib/domain/dates';
+import type { IsoDate } from '@/lib/domain/dates';
 import type { ChoreRow, ChoreTotals, PersonChart } from '@/lib/domain/tasks/choreChart';
 
+import { DayHeadings } from '../DayHeadings';
 import { StatusMark } from '../StatusMark';
 import { useStyles } from './style';
 
@@ -21,40 +21,6 @@ function formatTotals({ doneCount, missedCount, expectedCount }: ChoreTotals): s
   if (expectedCount === 0) return 'A week off';
   const progress = `${doneCount} of ${expectedCount} done`;
   return missedCount === 0 ? progress : `${progress} · ${missedCount} missed`;
-}
-
-function DayHeadings({ dates, awayDates }: Pick<PersonChartCardProps, 'dates' | 'awayDates'>) {
-  const styles = useStyles();
-  const today = useToday();
-  const { formatDate } = useDateFormatter();
-  return (
-    <View aria-hidden style={styles.week}>
-      {dates.map((date) => {
-        const isAway = awayDates.includes(date);
-        return (
-          <View
-            key={date}
-            style={[styles.day, isAway && styles.awayDay, date === today && styles.today]}
-          >
-            <Text
-              variant="micro"
-              color={isAway ? 'info' : 'textSecondary'}
-              maxFontSizeMultiplier={1.2}
-            >
-              {formatDate(date, 'weekdayShort')}
-            </Text>
-            <Text
-              variant="label"
-              color={isAway ? 'info' : 'textPrimary'}
-              maxFontSizeMultiplier={1.4}
-            >
-              {getDayOfMonth(date)}
-            </Text>
-          </View>
-        );
-      })}
-    </View>
-  );
 }
 
 export function PersonChartCard({ person, rows, totals, dates, awayDates }: PersonChartCardProps) {
@@ -81,7 +47,9 @@ export function PersonChartCard({ person, rows, totals, dates, awayDates }: Pers
           </Text>
         </View>
       </Row>
-      <DayHeadings dates={dates} awayDates={person.isSelf ? [] : awayDates} />
+      <View style={styles.week}>
+        <DayHeadings dates={dates} awayDates={person.isSelf ? [] : awayDates} />
+      </View>
       {rows.map((row) => (
         <View
           key={row.taskId}

@@ -6,10 +6,7 @@ import type { Person } from '@/lib/domain/people';
 
 import type { TaskFieldProps } from '../useTaskEditorController';
 
-export function AssigneeField({
-  form: { control },
-  people,
-}: TaskFieldProps & { people: Person[] }) {
+export function AssigneeField({ control, people }: TaskFieldProps & { people: Person[] }) {
   const coparent = useCoparent();
   const { field } = useController({ control, name: 'assigneeId' });
   const repeat = useWatch({ control, name: 'repeat' });

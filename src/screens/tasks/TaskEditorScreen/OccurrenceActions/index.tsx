@@ -67,6 +67,11 @@ export function OccurrenceActions({ task, hasUnsavedEdits, onApplied }: Occurren
           />
         ))}
       </Row>
+      {canCatchUp(task, now.today) && (
+        <Text variant="caption" color="textSecondary">
+          Skip lets one go. Catch up jumps past all the missed ones.
+        </Text>
+      )}
     </Card>
   );
 }
