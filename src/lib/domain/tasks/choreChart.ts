@@ -4,7 +4,7 @@ import { listDueDates, type Task } from './task';
 
 export type OccurrenceStatus = 'done' | 'due' | 'missed' | 'skipped' | 'away';
 
-export interface Occurrence {
+interface Occurrence {
   taskId: string;
   title: string;
   assigneeId: string;
