@@ -55,7 +55,7 @@ export function StackHeader({ title, isModal, actions }: HeaderProps & { isModal
           {title}
         </Text>
       )}
-      <Row style={[styles.side, styles.actions]}>{actions}</Row>
+      <Row style={[styles.side, styles.actions]}>{actions || <View style={styles.spacer} />}</Row>
     </Row>
   );
 }

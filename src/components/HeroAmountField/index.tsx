@@ -36,11 +36,11 @@ export function HeroAmountField<Values extends FieldValues, Output>({
   const measuredText = `${value || PLACEHOLDER}${TRAILING_ROOM}`;
   const availableWidth = windowWidth - 2 * spacing.lg;
   const fontSize = getFittingFontSize(currencySymbol + measuredText, availableWidth, MAX_FONT_SIZE);
-  const centeringOffset = estimateTextWidth(TRAILING_ROOM, fontSize) / 2;
 
   return (
     <View>
-      <View style={[styles.row, { paddingLeft: centeringOffset }]}>
+      <View style={styles.row}>
+        <View style={[styles.leadingRoom, { width: estimateTextWidth(TRAILING_ROOM, fontSize) }]} />
         <Text
           variant="amount"
           color="textSecondary"

@@ -15,15 +15,17 @@ export function Column({ gap = 'md', style, ...props }: LayoutProps) {
 interface RowProps extends LayoutProps {
   /** Moves children to a new line when they do not fit, as with large text. */
   wraps?: boolean;
+  /** The gap between wrapped lines. */
+  rowGap?: keyof typeof spacing;
   isSpread?: boolean;
 }
 
-export function Row({ gap = 'sm', wraps, isSpread, style, ...props }: RowProps) {
+export function Row({ gap = 'sm', rowGap = gap, wraps, isSpread, style, ...props }: RowProps) {
   return (
     <View
       style={[
         styles.row,
-        { gap: spacing[gap] },
+        { columnGap: spacing[gap], rowGap: spacing[rowGap] },
         wraps && styles.wrapping,
         isSpread && styles.spread,
         style,

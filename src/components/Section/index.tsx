@@ -16,7 +16,7 @@ export interface SectionHeaderProps {
 
 export function SectionHeader({ title, titleColor, detail, action }: SectionHeaderProps) {
   return (
-    <Row isSpread wraps style={styles.header}>
+    <Row isSpread wraps rowGap="none" style={styles.header}>
       <Text role="heading" variant="heading" color={titleColor} style={styles.title}>
         {title}
       </Text>

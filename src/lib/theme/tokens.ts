@@ -40,7 +40,7 @@ export interface Theme {
 export const DARK_THEME: Theme = { isDark: true, colors: DARK_COLORS };
 export const LIGHT_THEME: Theme = { isDark: false, colors: LIGHT_COLORS };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { field: 16, card: 22, sheet: 28, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
 
