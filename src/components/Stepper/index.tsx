@@ -23,7 +23,7 @@ export function Stepper({ label, onStep, isAtMinimum, isAtMaximum, children }: S
       <Text variant="rowTitle" style={styles.label}>
         {label}
       </Text>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.controls}>
         <IconButton
           icon="remove"
           label={`Decrease ${label.toLowerCase()}`}
