@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { Icon } from '@/components/Icon';
 import { useTheme, type ColorName } from '@/lib/theme';
@@ -23,9 +23,14 @@ export function Illustration({ icon, color }: { icon: IconName; color: ColorName
         <Path d="M24 74a61 61 0 0 0 112 0" opacity={0.55} {...twig} />
         <Path d="M36 106a70 70 0 0 0 68 14" opacity={0.25} {...twig} />
         <Path d="M116 113a70 70 0 0 0 12-10" opacity={0.25} {...twig} />
-        <Circle cx={20} cy={38} r={4} fill={palette.pink} />
-        <Circle cx={138} cy={22} r={5} fill={palette.amber} />
-        <Circle cx={147} cy={50} r={3} fill={palette.cyan} />
+        {color !== 'danger' && (
+          <G>
+            {' '}
+            <Circle cx={20} cy={38} r={4} fill={palette.pink} />
+            <Circle cx={138} cy={22} r={5} fill={palette.amber} />
+            <Circle cx={147} cy={50} r={3} fill={palette.cyan} />
+          </G>
+        )}
       </Svg>
       <Icon name={icon} size={42} color={color} />
     </View>

@@ -5,6 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps } from '@/components/Button';
+import { Scrim } from '@/components/Scrim';
 import { spacing } from '@/lib/theme';
 
 import { Glow } from './Glow';
@@ -45,6 +46,7 @@ export function Screen({ header, children, footer, floatingButton }: ScreenProps
           onLayout={({ nativeEvent }) => setMeasuredFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: safeArea.bottom + spacing.md }]}
         >
+          <Scrim overhang={spacing.lg} fadeHeight={spacing.lg} />
           {footer}
         </KeyboardStickyView>
       ) : null}

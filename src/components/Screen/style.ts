@@ -2,15 +2,14 @@ import { applyOpacity, createStyles, radius, spacing } from '@/lib/theme';
 
 export const FLOATING_BUTTON_CLEARANCE = 64;
 
-export const useStyles = createStyles(({ colors }) => ({
+export const useStyles = createStyles(({ colors, isDark }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: 300, pointerEvents: 'none' },
   body: { flex: 1 },
   footer: {
     gap: spacing.sm,
-    paddingTop: spacing.md,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,
-    backgroundColor: colors.background,
   },
   floatingButton: {
     position: 'absolute',
@@ -28,9 +27,9 @@ export const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.field,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: applyOpacity(colors.accentText, 0.6),
     backgroundColor: colors.surfaceRaised,
-    boxShadow: '0 8px 24px #00000033',
+    boxShadow: `0 6px 28px ${applyOpacity('#000000', isDark ? 0.8 : 0.22)}`,
   },
   toastMessage: { flex: 1, paddingVertical: spacing.md },
 }));

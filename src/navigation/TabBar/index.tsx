@@ -7,11 +7,11 @@ import { use } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { Scrim } from '@/components/Scrim';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { spacing, useTheme } from '@/lib/theme';
 
-import { Scrim } from './Scrim';
 import { useStyles } from './style';
 
 const PILL_TABS = [
@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) }]}
     >
-      <Scrim />
+      <Scrim overhang={spacing.lg} fadeHeight={48} />
       <Touchable
         {...getTabProps('Home')}
         style={[styles.homeButton, isHomeSelected && styles.selectedHomeButton]}

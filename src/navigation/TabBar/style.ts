@@ -22,7 +22,6 @@ export const useStyles = createStyles(({ colors, isDark }) => {
       gap: 6,
       paddingHorizontal: 10,
     },
-    scrim: { ...StyleSheet.absoluteFill, top: -spacing.md, pointerEvents: 'none' },
     homeButton: {
       ...floating,
       width: BAR_HEIGHT,
