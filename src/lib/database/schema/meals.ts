@@ -12,7 +12,15 @@ export interface MealTables {
     recipeId: string | null;
     servings: number | null;
   };
-  groceryList: { id: string; fromDate: IsoDate; toDate: IsoDate; createdAt: Instant };
+  groceryList: {
+    id: string;
+    fromDate: IsoDate;
+    toDate: IsoDate;
+    /** The lines that the meal plan produced, one per line, for detecting later changes to it. */
+    plannedText: string;
+    priceLabel: string | null;
+    createdAt: Instant;
+  };
   groceryItem: {
     id: string;
     listId: string;
@@ -21,7 +29,8 @@ export interface MealTables {
     qty: number;
     unit: string;
     estPrice: number | null;
+    hasEnteredPrice: SqlBoolean;
     checked: SqlBoolean;
-    isManual: SqlBoolean;
+    sourceKey: string | null;
   };
 }

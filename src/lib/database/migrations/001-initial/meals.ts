@@ -16,6 +16,8 @@ export const MEAL_STATEMENTS = [
     ${ID_COLUMN},
     ${defineDateColumn('fromDate')},
     ${defineDateColumn('toDate')},
+    plannedText TEXT NOT NULL,
+    priceLabel TEXT,
     ${defineInstantColumn('createdAt')},
     CHECK (fromDate <= toDate)
   ) STRICT`,
@@ -27,8 +29,9 @@ export const MEAL_STATEMENTS = [
     qty REAL NOT NULL CHECK (qty >= 0),
     unit TEXT NOT NULL,
     estPrice INTEGER CHECK (estPrice >= 0),
+    ${defineBooleanColumn('hasEnteredPrice')},
     ${defineBooleanColumn('checked')},
-    ${defineBooleanColumn('isManual')}
+    sourceKey TEXT
   ) STRICT`,
   'CREATE INDEX groceryItem_list ON groceryItem (listId, position)',
 ];
