@@ -1,5 +1,10 @@
 import type { IsoDate } from '@/lib/domain/dates';
 import type { MealSlot } from '@/lib/domain/mealSlots';
+import { MODAL_OPTIONS, RootStack } from '@/navigation/rootStack';
+
+import { MealDayScreen } from './MealDayScreen';
+import { MealEditorScreen } from './MealEditorScreen';
+import { PlanRecipeScreen } from './PlanRecipeScreen';
 
 export type MealRoutes = {
   MealDay: { date: IsoDate };
@@ -8,4 +13,10 @@ export type MealRoutes = {
   GroceryList: undefined;
 };
 
-export const mealScreens = <></>;
+export const mealScreens = (
+  <>
+    <RootStack.Screen name="MealDay" component={MealDayScreen} />
+    <RootStack.Screen name="MealEditor" component={MealEditorScreen} options={MODAL_OPTIONS} />
+    <RootStack.Screen name="PlanRecipe" component={PlanRecipeScreen} options={MODAL_OPTIONS} />
+  </>
+);

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { Icon } from '@/components/Icon';
+import { MonthCalendar, type DayDecoration } from '@/components/MonthCalendar';
+import { Text } from '@/components/Text';
+import { useDateFormatter } from '@/hooks/useSettings';
+import { getMonth, getMonthRange, type IsoDate } from '@/lib/domain/dates';
+import { findMeal } from '@/lib/domain/meals/meal';
+import type { MealSlot } from '@/lib/domain/mealSlots';
+import { applyOpacity, useTheme } from '@/lib/theme';
+import { useListMealsQuery } from '@/store/meals';
+
+import { SlotDot } from '../components/SlotDot';
+
+interface DayPickerProps {
+  /** Days on which this slot is occupied have a dot. */
+  slot: MealSlot;
+  value: IsoDate;
+  onChange: (date: IsoDate) => void;
+}
+
+export function DayPicker({ slot, value, onChange }: DayPickerProps) {
+  const { colors } = useTheme();
+  const { formatDate } = useDateFormatter();
+  const [month, setMonth] = useState(getMonth(value));
+  const meals = useListMealsQuery(getMonthRange(month)).data?.meals ?? [];
+  const selectedMeal = findMeal(meals, { date: value, slot });
+
+  function getDayDecoration(date: IsoDate): DayDecoration {
+    if (date === value) {
+      return {
+        description: 'selected',
+        marker: <Icon name="checkmark" size={12} />,
+        backgroundColor: applyOpacity(colors.accentFill, 0.45),
+      };
+    }
+    const meal = findMeal(meals, { date, slot });
+    return meal ? { description: `${meal.title} planned`, marker: <SlotDot slot={slot} /> } : {};
+  }
+
+  return (
+    <MonthCalendar
+      month={month}
+      onChangeMonth={setMonth}
+      getDayDecoration={getDayDecoration}
+      onPressDay={onChange}
+      legend={
+        <Text variant="caption" color="textSecondary" aria-live="polite" isCentered>
+          {formatDate(value, 'long')}
+          {selectedMeal && ` · replaces ${selectedMeal.title}`}
+        </Text>
+      }
+    />
+  );
+}
