@@ -6,6 +6,7 @@ import {
   listRecentMeals,
   saveMeal,
   type MealSave,
+  type WeekCopy,
 } from '@/lib/database/repositories/meals';
 import { getRecipe } from '@/lib/database/repositories/recipes';
 import type { DateRange, IsoDate } from '@/lib/domain/dates';
@@ -54,7 +55,7 @@ const mealsApi = api.injectEndpoints({
       queryFn: createQueryFn(({ database }, mealIds: string[]) => deleteMeals(database, mealIds)),
       invalidatesTags: ['Meal'],
     }),
-    copyPreviousWeek: build.mutation({
+    copyPreviousWeek: build.mutation<WeekCopy, IsoDate>({
       queryFn: createQueryFn(({ database, createId }, date: IsoDate) =>
         copyPreviousWeek(database, date, createId),
       ),

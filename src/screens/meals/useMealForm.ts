@@ -44,7 +44,10 @@ export function useMealForm({ mealId, defaultValues, onSaved }: MealFormOptions)
   }
 
   return {
-    editor: { ...editor, submit: conflictingMeal ? () => void confirmReplacement() : editor.submit },
+    editor: {
+      ...editor,
+      submit: conflictingMeal ? () => void confirmReplacement() : editor.submit,
+    },
     conflictingMeal,
     replacementPrompt: isConfirming &&
       conflictingMeal && {

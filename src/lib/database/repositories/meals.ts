@@ -65,8 +65,17 @@ export function saveMeal(database: Database, { entry, replacedMealId }: MealSave
   });
 }
 
+export interface WeekCopy {
+  sourceMealCount: number;
+  copyIds: string[];
+}
+
 /** Fills the empty slots of the week that contains `date` with the meals of the week before it. */
-export function copyPreviousWeek(database: Database, date: IsoDate, createId: () => string) {
+export function copyPreviousWeek(
+  database: Database,
+  date: IsoDate,
+  createId: () => string,
+): Promise<WeekCopy> {
   return runInTransaction(database, async (transaction) => {
     const sourceMeals = await listMeals(transaction, getWeekRange(addDays(date, -7)));
     const existingMeals = await listMeals(transaction, getWeekRange(date));

@@ -5,6 +5,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useToday } from '@/hooks/useClock';
+import { useCoparent } from '@/hooks/useCoparent';
 import { useDateFormatter } from '@/hooks/useSettings';
 import { addDays } from '@/lib/domain/dates';
 import { findMeal } from '@/lib/domain/meals/meal';
@@ -17,6 +18,7 @@ import { SlotCard } from './SlotCard';
 
 export function MealDayScreen({ navigation, route }: StackScreenProps<'MealDay'>) {
   const today = useToday();
+  const coparent = useCoparent();
   const { formatDate } = useDateFormatter();
   const range = { fromDate: route.params.date, toDate: route.params.date };
   const mealsQuery = useListMealsQuery(range);
@@ -34,8 +36,12 @@ export function MealDayScreen({ navigation, route }: StackScreenProps<'MealDay'>
                 navigation.setParams({ date: addDays(route.params.date, direction) })
               }
             />
-            {awayDates.includes(date) && (
-              <Banner tone="info" icon="swap-horizontal" message="The kids are away this day." />
+            {coparent && awayDates.includes(date) && (
+              <Banner
+                tone="info"
+                icon="briefcase"
+                message={`The kids stay with ${coparent.name} this night.`}
+              />
             )}
             {MEAL_SLOTS.map((slot) => (
               <SlotCard key={slot} date={date} slot={slot} meal={findMeal(meals, { date, slot })} />

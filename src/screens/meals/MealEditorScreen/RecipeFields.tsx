@@ -19,8 +19,9 @@ interface ChosenRecipeProps {
 }
 
 function ChosenRecipe({ control, recipeId, onClear }: ChosenRecipeProps) {
+  const recipeQuery = useGetRecipeQuery(recipeId);
   return (
-    <QueryView isInline query={useGetRecipeQuery(recipeId)} skeleton={[127]}>
+    <QueryView isInline query={recipeQuery} skeleton={[127]}>
       {(recipe) => (
         <Column gap="xs">
           <ListCard>

@@ -1,35 +1,22 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 
-import { Icon } from '@/components/Icon';
+import { AWAY_DAY_BACKGROUND, AwayLegend } from '@/components/AwayMarker';
 import { Row } from '@/components/Layout';
 import { MonthCalendar, type DayDecoration } from '@/components/MonthCalendar';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useClock';
+import { useCoparent } from '@/hooks/useCoparent';
 import { getMonth, getMonthRange, type IsoDate, type IsoMonth } from '@/lib/domain/dates';
 import type { Meal } from '@/lib/domain/meals/meal';
 import { MEAL_SLOT_NAMES, MEAL_SLOTS } from '@/lib/domain/mealSlots';
-import { useTheme } from '@/lib/theme';
 import { useListMealsQuery } from '@/store/meals';
 import { useListAwayDatesQuery } from '@/store/parentingSchedule';
 
 import { SlotDot } from '../components/SlotDot';
 
-const AWAY_ICON = 'swap-horizontal';
-
-function LegendEntry({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <Row gap="xs">
-      {children}
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-    </Row>
-  );
-}
-
 export function MealCalendar({ onPressDay }: { onPressDay: (date: IsoDate) => void }) {
-  const { colors } = useTheme();
+  const coparent = useCoparent();
   const currentMonth = getMonth(useToday());
   // Null follows the current month, including across midnight.
   const [chosenMonth, setChosenMonth] = useState<IsoMonth | null>(null);
@@ -39,26 +26,25 @@ export function MealCalendar({ onPressDay }: { onPressDay: (date: IsoDate) => vo
 
   function getDayDecoration(meals: Meal[], date: IsoDate): DayDecoration {
     const slots = meals.filter((meal) => meal.date === date).map(({ slot }) => slot);
-    const isAway = awayDates.includes(date);
+    const isAway = coparent !== null && awayDates.includes(date);
     return {
-      description: [...slots, isAway && 'kids away'].filter(Boolean).join(', '),
+      description: [...slots, isAway && `kids with ${coparent.name}`].filter(Boolean).join(', '),
       marker: slots.map((slot) => <SlotDot key={slot} slot={slot} />),
-      ...(isAway && { cornerIcon: AWAY_ICON, backgroundColor: colors.surfaceRaised }),
+      ...(isAway && { cornerIcon: 'briefcase', backgroundColor: AWAY_DAY_BACKGROUND }),
     };
   }
 
   const legend = (
     <>
       {MEAL_SLOTS.map((slot) => (
-        <LegendEntry key={slot} label={MEAL_SLOT_NAMES[slot]}>
+        <Row key={slot} gap="xs">
           <SlotDot slot={slot} />
-        </LegendEntry>
+          <Text variant="caption" color="textSecondary">
+            {MEAL_SLOT_NAMES[slot]}
+          </Text>
+        </Row>
       ))}
-      {awayDates.length > 0 && (
-        <LegendEntry label="Kids away">
-          <Icon name={AWAY_ICON} size={13} color="textSecondary" />
-        </LegendEntry>
-      )}
+      <AwayLegend />
     </>
   );
 

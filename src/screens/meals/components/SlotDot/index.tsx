@@ -6,5 +6,10 @@ import { MEAL_SLOT_APPEARANCES } from '@/lib/theme/appearances';
 import { styles } from './style';
 
 export function SlotDot({ slot }: { slot: MealSlot }) {
-  return <View style={[styles.dot, { backgroundColor: MEAL_SLOT_APPEARANCES[slot].color }]} />;
+  return (
+    <View
+      testID={`${slot}-dot`}
+      style={[styles.dot, { backgroundColor: MEAL_SLOT_APPEARANCES[slot].color }]}
+    />
+  );
 }

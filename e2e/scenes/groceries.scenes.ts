@@ -1,0 +1,102 @@
+import { defineScenes } from '../support/defineScenes';
+import type { AppDriver, Route } from '../support/fixtures';
+import { buildGroceryList } from '../support/mealSteps';
+
+const route: Route = ['GroceryList'];
+const premium = { route, subscription: 'yearly' } as const;
+
+async function requestPrices(app: AppDriver) {
+  await buildGroceryList(app);
+  await app.press('Agree and continue');
+}
+
+async function buildPricedList(app: AppDriver) {
+  await requestPrices(app);
+  await app.getText(/^general estimate/).waitFor();
+}
+
+function waitForFailure(title: string) {
+  return async (app: AppDriver) => {
+    await requestPrices(app);
+    await app.getText(title).waitFor();
+  };
+}
+
+defineScenes('groceries', {
+  locked: { route },
+  empty: premium,
+  loading: { route, databaseFault: 'slowReads' },
+  error: { route, databaseFault: 'failedReads' },
+  builder: { subscription: 'yearly', route: ['GroceryBuilder'] },
+  'builder-no-recipes': { household: 'empty', subscription: 'yearly', route: ['GroceryBuilder'] },
+  rebuild: {
+    ...premium,
+    async prepare(app) {
+      await buildPricedList(app);
+      await app.press(/^Jan 15 – Jan 21/);
+    },
+  },
+  list: { ...premium, prepare: buildPricedList },
+  'list-end': {
+    ...premium,
+    async prepare(app) {
+      await app.press('Build a list');
+      await app.press('This week', 'radio');
+      await app.press('Build list');
+      await app.press('Not now');
+      await app.press(/^rice/, 'checkbox');
+      await app.page.mouse.wheel(0, 5000);
+    },
+  },
+  'list-empty': { ...premium, household: 'empty', prepare: buildGroceryList },
+  'list-stress': {
+    ...premium,
+    household: 'stress',
+    async prepare(app) {
+      await buildPricedList(app);
+      await app.press(/^Edit finely grated/);
+      await app.fill('Price', '9,999,999.99');
+      await app.press('Save item');
+    },
+  },
+  'list-lapsed': {
+    ...premium,
+    async prepare(app) {
+      await buildGroceryList(app);
+      await app.press('Not now');
+      await app.updateOptions({ subscription: 'expired' });
+      await app.getText('With Premium').waitFor();
+    },
+  },
+  'prices-pending': { ...premium, serverFault: 'slow', prepare: requestPrices },
+  'prices-offline': { ...premium, isOnline: false, prepare: waitForFailure('Needs a connection') },
+  'prices-failed': {
+    ...premium,
+    serverFault: 'serverError',
+    prepare: waitForFailure('Couldn’t generate, try again'),
+  },
+  'prices-refused': {
+    ...premium,
+    serverFault: 'premiumRequired',
+    prepare: waitForFailure('We couldn’t confirm Premium'),
+  },
+  'prices-rate-limited': {
+    ...premium,
+    serverFault: 'rateLimited',
+    prepare: waitForFailure('Too many requests just now'),
+  },
+  'item-editor': {
+    ...premium,
+    async prepare(app) {
+      await buildPricedList(app);
+      await app.press('Edit rice');
+    },
+  },
+  'item-invalid': {
+    route: ['GroceryItemEditor'],
+    async prepare(app) {
+      await app.fill('Quantity', 'some');
+      await app.press('Save item');
+    },
+  },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AiFailure } from '@/components/AiFailure';
+import { AiProgress } from '@/components/AiProgress';
+import { ListCard } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { Column } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { useIsPremium, useOpenPremiumScreen } from '@/hooks/usePremium';
+import { summarizePrices, type GroceryList } from '@/lib/domain/groceries/groceryList';
+import { palette } from '@/lib/theme/appearances';
+
+import type { PriceRequest } from './usePriceRequest';
+import { useRangeText } from './useRangeText';
+
+interface ListSummaryProps {
+  list: GroceryList;
+  hasPlanChanged: boolean;
+  priceRequest: PriceRequest;
+}
+
+export function ListSummary({ list, hasPlanChanged, priceRequest }: ListSummaryProps) {
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  const openPremiumScreen = useOpenPremiumScreen();
+  const rangeText = useRangeText(list);
+  const { isRunning, errorCode } = priceRequest;
+  const offersEstimate = !isRunning && summarizePrices(list.items).unpricedCount > 0;
+  const estimatePrices = () => (isPremium ? priceRequest.start() : navigation.navigate('Paywall'));
+
+  return (
+    <Column>
+      <ListCard>
+        <ListRow
+          title={rangeText}
+          subtitle={
+            hasPlanChanged ? 'Your meals changed. Tap to rebuild.' : 'Change days or rebuild'
+          }
+          subtitleColor={hasPlanChanged ? 'warning' : 'textSecondary'}
+          leading={<IconTile icon="calendar" color={palette.green} />}
+          hasChevron
+          onPress={() => openPremiumScreen('GroceryBuilder')}
+        />
+        {offersEstimate && (
+          <ListRow
+            title="Estimate prices"
+            subtitle={isPremium ? null : 'With Premium'}
+            leading={<IconTile icon={isPremium ? 'sparkles' : 'lock-closed'} />}
+            hasChevron
+            onPress={estimatePrices}
+          />
+        )}
+      </ListCard>
+      {isRunning && <AiProgress title="Estimating prices" onCancel={priceRequest.cancel} />}
+      {errorCode && <AiFailure errorCode={errorCode} />}
+    </Column>
+  );
+}
