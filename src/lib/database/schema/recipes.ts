@@ -12,7 +12,7 @@ export interface RecipeTables {
     steps: JsonText;
     tags: JsonText;
     /** The output of `getRecipeSearchText`. */
-    searchText?: string;
+    searchText: string;
     createdAt: Instant;
   };
   allergy: { position: number; name: string };

@@ -9,7 +9,7 @@ export const RECIPE_STATEMENTS = [
     ${defineJsonArrayColumn('ingredients')},
     ${defineJsonArrayColumn('steps')},
     ${defineJsonArrayColumn('tags')},
-    searchText TEXT NOT NULL DEFAULT '',
+    searchText TEXT NOT NULL,
     ${defineInstantColumn('createdAt')}
   ) STRICT`,
   'CREATE INDEX recipe_searchText ON recipe (searchText)',
