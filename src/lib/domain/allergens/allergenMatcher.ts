@@ -9,7 +9,8 @@ import {
 } from './phrases';
 
 /** Consecutive words up to a comma or a conjunction, which is as far as a label applies. */
-const CLAUSE_SOURCE = '(?: (?!(?:,|and|or|with|w|plus|in|on|over|for|from|but|contain[^ ]*) )[^ ]+)*';
+const CLAUSE_SOURCE =
+  '(?: (?!(?:,|and|or|with|w|plus|in|on|over|for|from|but|contain[^ ]*) )[^ ]+)*';
 
 /** Wording that allows the ordinary food too: "whole or oat milk", "preferably gluten-free". */
 const OPTIONAL_SUBSTITUTE = createPhrasePattern(`

@@ -14,6 +14,7 @@ const WORD_SEPARATORS = /[!-+\--/:-@[-`{-~\u00a0-\u00bf\u2000-\u2bff\ud800-\udff
 export function normalizeFoodText(text: string): string {
   const words = normalizeSearchText(text.replace(/\n/g, ','))
     .replace(/œ/g, 'oe')
+    .replace(/\bgf\b/g, 'gluten free')
     .replace(IGNORED_CHARACTERS, '')
     .replace(CLAUSE_PUNCTUATION, ' , ')
     .replace(/\//g, ' or ')

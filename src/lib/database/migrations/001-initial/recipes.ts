@@ -14,14 +14,14 @@ export const RECIPE_STATEMENTS = [
   ) STRICT`,
   'CREATE INDEX recipe_searchText ON recipe (searchText)',
   `CREATE TABLE allergy (
-    position INTEGER PRIMARY KEY,
-    name TEXT NOT NULL CHECK (length(name) > 0)
+    position INTEGER PRIMARY KEY CHECK (position BETWEEN 0 AND 39),
+    name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 60)
   ) STRICT`,
   `CREATE TABLE recipePreference (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     ${defineJsonArrayColumn('diets')},
-    maxPrepMinutes INTEGER NOT NULL CHECK (maxPrepMinutes > 0),
-    householdSize INTEGER NOT NULL CHECK (householdSize > 0),
+    maxPrepMinutes INTEGER NOT NULL CHECK (maxPrepMinutes BETWEEN 5 AND 240),
+    householdSize INTEGER NOT NULL CHECK (householdSize BETWEEN 1 AND 12),
     mealType TEXT NOT NULL CHECK (mealType IN ('breakfast', 'lunch', 'dinner', 'snack'))
   ) STRICT`,
 ];

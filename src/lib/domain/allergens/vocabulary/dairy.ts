@@ -1,6 +1,11 @@
 import type { Allergen } from '../allergen';
 
-import { BAKED_GOODS, BAKED_GOODS_FALSE_POSITIVES, BREADED_FOODS, STUFFED_PASTAS } from './sharedFoods';
+import {
+  BAKED_GOODS,
+  BAKED_GOODS_FALSE_POSITIVES,
+  BREADED_FOODS,
+  STUFFED_PASTAS,
+} from './sharedFoods';
 
 const CHEESES = `
   *cheese*, cheesy, fromage, formaggio, queso, quesadilla, kase, cheddar, parmesan, parm,

@@ -1,6 +1,12 @@
 import type { Allergen } from '../allergen';
 
-import { BAKED_GOODS, BAKED_GOODS_FALSE_POSITIVES, BREADED_FOODS, MAYONNAISE_SAUCES, STUFFED_PASTAS } from './sharedFoods';
+import {
+  BAKED_GOODS,
+  BAKED_GOODS_FALSE_POSITIVES,
+  BREADED_FOODS,
+  MAYONNAISE_SAUCES,
+  STUFFED_PASTAS,
+} from './sharedFoods';
 
 const EGG_DISHES = `
   egg*, yolk, huevo, oeuf, tamago*, omelet, omelette, frittata, shakshuka, strata, benedict,

@@ -88,20 +88,20 @@ export const WHEAT: Allergen = {
   names: 'wheat, weat, flour, bread, pasta, grain, cereal',
   sources: WHEAT_SPECIES,
   foods: `${WHEAT_FOODS}, gluten`,
-  freeFromLabels: 'wheat free, gluten free, gf, flourless, grain free',
+  freeFromLabels: 'wheat free, gluten free, flourless, grain free',
   substitutes: [...GRAIN_SUBSTITUTES, { bases: 'oat', foods: 'flour, bran' }],
   falsePositives: `${GRAIN_FALSE_POSITIVES}, long grain, short grain, medium grain, grain mustard`,
 };
 
 export const GLUTEN: Allergen = {
-  names: 'gluten, glutten, glutin, celiac, coeliac, gf',
+  names: 'gluten, glutten, glutin, celiac, coeliac',
   sources: 'barley, rye, triticale',
   // EU law counts oats as a gluten cereal, unless they are labelled gluten-free.
   foods: `
     ${WHEAT_FOODS}, ${WHEAT_SPECIES}, oat, oatmeal, oatmilk, porridge, flapjack, worcestershire,
     marmite, vegemite, brewers yeast, yeast extract, brown sauce, ovaltine, horlicks, corn flake,
     rice krispies, mixed grain, whole grain`,
-  freeFromLabels: 'gluten free, gf, grain free',
+  freeFromLabels: 'gluten free, grain free',
   substitutes: GRAIN_SUBSTITUTES,
   falsePositives: `${GRAIN_FALSE_POSITIVES}, whole grain mustard`,
 };
