@@ -1,14 +1,34 @@
 import { IconTile } from '@/components/IconTile';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
-import { formatRecipeSummary, type Recipe } from '@/lib/domain/recipes/recipe';
+import {
+  formatAllergyWarning,
+  formatRecipeSummary,
+  listMatchedAllergies,
+  type Recipe,
+} from '@/lib/domain/recipes/recipe';
+import { useTheme } from '@/lib/theme';
 import { palette } from '@/lib/theme/appearances';
+import { useListAllergiesQuery } from '@/store/recipePreferences';
 
 interface RecipeRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   recipe: Recipe;
 }
 
+/** Shows a warning in place of the summary when `recipe` matches a saved allergy. */
 export function RecipeRow({ recipe, ...rowProps }: RecipeRowProps) {
-  return (
+  const { colors } = useTheme();
+  const { data: allergies = [] } = useListAllergiesQuery();
+  const matchedAllergies = listMatchedAllergies(recipe.ingredients, allergies);
+
+  return matchedAllergies.length > 0 ? (
+    <ListRow
+      title={recipe.title}
+      subtitle={formatAllergyWarning(matchedAllergies)}
+      subtitleColor="danger"
+      leading={<IconTile icon="warning" color={colors.danger} />}
+      {...rowProps}
+    />
+  ) : (
     <ListRow
       title={recipe.title}
       subtitle={formatRecipeSummary(recipe)}

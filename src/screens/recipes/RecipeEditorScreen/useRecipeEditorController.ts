@@ -1,0 +1,57 @@
+import { useFieldArray } from 'react-hook-form';
+
+import { useEditor } from '@/hooks/useEditor';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import { parseIngredientLines } from '@/lib/domain/recipes/parseIngredientLines';
+import type { Recipe, RecipeContent } from '@/lib/domain/recipes/recipe';
+import {
+  recipeFormSchema,
+  toIngredientInput,
+  toRecipeFormInput,
+} from '@/lib/domain/recipes/recipeForm';
+import { useSaveRecipeMutation } from '@/store/recipes';
+
+const BLANK_RECIPE: RecipeContent = {
+  title: '',
+  servings: 4,
+  prepMinutes: 0,
+  ingredients: [],
+  steps: [],
+  tags: [],
+};
+
+export function useRecipeEditorController(recipe: Recipe | undefined) {
+  const { createId } = useServices();
+  const showToast = useToast();
+  const [saveRecipe] = useSaveRecipeMutation();
+  const editor = useEditor({
+    schema: recipeFormSchema,
+    defaultValues: toRecipeFormInput(recipe ?? BLANK_RECIPE),
+    async save({ pendingLines, ...content }) {
+      await saveRecipe({ ...content, id: recipe?.id ?? createId() }).unwrap();
+      showToast({ message: 'Recipe saved' });
+    },
+  });
+  const { control, getValues, setValue } = editor.form;
+  const { fields, append, remove } = useFieldArray({ control, name: 'ingredients' });
+
+  function addPendingLines() {
+    const ingredients = parseIngredientLines(getValues('pendingLines'));
+    if (ingredients.length === 0) return;
+    append(ingredients.map(toIngredientInput), { shouldFocus: false });
+    setValue('pendingLines', '', { shouldDirty: true });
+  }
+
+  function submit() {
+    addPendingLines();
+    return editor.submit();
+  }
+
+  return {
+    editor: { ...editor, submit },
+    ingredientList: { rowIds: fields.map(({ id }) => id), addPendingLines, removeRow: remove },
+  };
+}
+
+export type IngredientList = ReturnType<typeof useRecipeEditorController>['ingredientList'];

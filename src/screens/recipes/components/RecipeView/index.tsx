@@ -1,0 +1,89 @@
+import { Badge } from '@/components/Badge';
+import { Banner } from '@/components/Banner';
+import { Card, ListCard } from '@/components/Card';
+import { Column, Row } from '@/components/Layout';
+import { QueryView } from '@/components/QueryView';
+import { ScrollContent } from '@/components/ScrollContent';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import {
+  formatAllergyWarning,
+  formatPrepTime,
+  listMatchedAllergies,
+  type RecipeContent,
+} from '@/lib/domain/recipes/recipe';
+import { formatCount } from '@/lib/domain/text';
+import { useListAllergiesQuery } from '@/store/recipePreferences';
+
+import { IngredientLine } from './IngredientLine';
+import { StepLine } from './StepLine';
+import { useStyles } from './style';
+
+export const RECIPE_SKELETON = [84, 280, 200];
+
+function RecipeHeading({ title, prepMinutes, servings, tags }: RecipeContent) {
+  const styles = useStyles();
+  return (
+    <Column style={styles.heading}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Row wraps>
+        {prepMinutes > 0 && <Badge icon="time" label={formatPrepTime(prepMinutes)} />}
+        <Badge icon="people" label={formatCount(servings, 'serving')} />
+        {tags.map((tag, index) => (
+          <Badge key={index} label={tag} color="textSecondary" />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+function AllergyBanner({ matchedAllergies }: { matchedAllergies: string[] }) {
+  if (matchedAllergies.length === 0) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="warning"
+      title={formatAllergyWarning(matchedAllergies)}
+      message="The ingredients marked below may not be safe for your family."
+    />
+  );
+}
+
+/** The body of a recipe's screen. It waits for the allergies, so no warning appears late. */
+export function RecipeView({ recipe }: { recipe: RecipeContent }) {
+  const styles = useStyles();
+  const allergiesQuery = useListAllergiesQuery();
+  const { ingredients, steps } = recipe;
+  return (
+    <QueryView query={allergiesQuery} skeleton={RECIPE_SKELETON}>
+      {(allergies) => (
+        <ScrollContent>
+          <RecipeHeading {...recipe} />
+          <AllergyBanner matchedAllergies={listMatchedAllergies(ingredients, allergies)} />
+          <Section title="Ingredients">
+            <ListCard>
+              {ingredients.map((ingredient, index) => (
+                <IngredientLine key={index} ingredient={ingredient} allergies={allergies} />
+              ))}
+            </ListCard>
+            <Text variant="caption" color="textSecondary" style={styles.note}>
+              Cooking for an allergy? Always check the labels. Brands differ, and Nestkeep only sees
+              the names above.
+            </Text>
+          </Section>
+          {steps.length > 0 && (
+            <Section title="Steps">
+              <Card style={styles.steps}>
+                {steps.map((step, index) => (
+                  <StepLine key={index} stepNumber={index + 1} text={step} />
+                ))}
+              </Card>
+            </Section>
+          )}
+        </ScrollContent>
+      )}
+    </QueryView>
+  );
+}
