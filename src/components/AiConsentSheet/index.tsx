@@ -1,11 +1,14 @@
 import { AiDataList } from '@/components/AiDataList';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Column } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
 import type { ConsentPrompt } from '@/hooks/useAiRequest';
 import { useServices } from '@/hooks/useServices';
+
+import { styles } from './style';
 
 /** Open while `prompt` is not null. */
 export function AiConsentSheet({ prompt }: { prompt: ConsentPrompt | null }) {
@@ -16,14 +19,16 @@ export function AiConsentSheet({ prompt }: { prompt: ConsentPrompt | null }) {
   return (
     <Sheet
       title="Before you use AI"
-      message={`When you ask, Nestkeep sends these details through its server to ${aiProviderName}.`}
+      message={`These details go through our server to ${aiProviderName}.`}
       onClose={prompt.decline}
     >
-      <AiDataList />
-      <Text variant="caption" color="textSecondary">
-        Our server also gets a random ID and proof of your subscription. Names, notes and your exact
-        location stay on your phone.
-      </Text>
+      <Column style={styles.details}>
+        <AiDataList />
+        <Text variant="caption" color="textSecondary">
+          Our server also gets a random ID and proof of your subscription. Names, notes and your
+          exact location stay on your phone.
+        </Text>
+      </Column>
       {accepting.errorMessage && <Banner tone="danger" message={accepting.errorMessage} />}
       <Button
         label="Agree and continue"

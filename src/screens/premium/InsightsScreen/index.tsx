@@ -12,11 +12,17 @@ import { useAiRequest } from '@/hooks/useAiRequest';
 import { useIsPremium } from '@/hooks/usePremium';
 import { useDateFormatter } from '@/hooks/useSettings';
 import { addMonths } from '@/lib/domain/dates';
+import type { InsightResult } from '@/lib/domain/premium/insights';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import type { StackScreenProps } from '@/navigation/rootStack';
 import { useGenerateInsightsMutation, useGetInsightsQuery } from '@/store/insights';
 
 import { InsightList } from './InsightList';
+
+interface Insights {
+  hasExpenses: boolean;
+  lastResult: InsightResult | null;
+}
 
 export function InsightsScreen({ navigation, route }: StackScreenProps<'Insights'>) {
   const { month } = route.params;
@@ -26,13 +32,38 @@ export function InsightsScreen({ navigation, route }: StackScreenProps<'Insights
   const [generateInsights] = useGenerateInsightsMutation();
   const request = useAiRequest(generateInsights, { onSuccess: playConfirmationHaptic });
   const monthName = formatDate(month, 'month');
-  const previousMonthName = formatDate(addMonths(month, -1), 'month');
 
-  function renderFooter() {
-    if (!insightsQuery.data) return null;
-    const { hasExpenses, lastResult } = insightsQuery.data;
-    if (request.isRunning)
-      return <AiProgress title={`Reading ${monthName}`} onCancel={request.cancel} />;
+  function renderContent({ hasExpenses, lastResult }: Insights) {
+    if (lastResult) return <InsightList result={lastResult} />;
+    if (!hasExpenses) {
+      return (
+        <EmptyState
+          icon="receipt-outline"
+          title="No expenses yet"
+          message={`Tips need some ${monthName} spending to look at.`}
+        />
+      );
+    }
+    const opening = isPremium ? 'Get' : 'With Premium, get';
+    const previousMonthName = formatDate(addMonths(month, -1), 'month');
+    return (
+      <EmptyState
+        icon="bulb-outline"
+        title={`A fresh look at ${monthName}`}
+        message={`${opening} a few tips from your spending by category, compared with ${previousMonthName}.`}
+      />
+    );
+  }
+
+  function getGenerateLabel(lastResult: InsightResult | null) {
+    if (!lastResult) return 'Generate';
+    return lastResult.month === month ? 'Generate again' : `Generate for ${monthName}`;
+  }
+
+  function renderFooter({ hasExpenses, lastResult }: Insights) {
+    if (request.isRunning) {
+      return <AiProgress title={`Looking at ${monthName}`} onCancel={request.cancel} />;
+    }
     if (!hasExpenses) {
       return (
         <>
@@ -42,21 +73,19 @@ export function InsightsScreen({ navigation, route }: StackScreenProps<'Insights
             </Text>
           )}
           <Button
-            icon="add"
-            label="Add expense"
-            onPress={() => navigation.navigate('ExpenseEditor')}
+            label="Back to Budget"
+            variant="secondary"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Budget', params: { month } })}
           />
         </>
       );
     }
-    const labelForResult =
-      lastResult?.month === month ? 'Generate again' : `Generate for ${monthName}`;
     return (
       <>
         {request.errorCode && <AiFailure errorCode={request.errorCode} />}
         <Button
           icon={isPremium ? 'sparkles' : 'lock-closed'}
-          label={lastResult ? labelForResult : 'Generate'}
+          label={getGenerateLabel(lastResult)}
           accessibilityHint={isPremium ? undefined : 'Needs Premium'}
           onPress={() => (isPremium ? request.start(month) : navigation.navigate('Paywall'))}
         />
@@ -65,27 +94,12 @@ export function InsightsScreen({ navigation, route }: StackScreenProps<'Insights
   }
 
   return (
-    <Screen header={<StackHeader title="Insights" />} footer={renderFooter()}>
-      <QueryView query={insightsQuery} skeleton={[96, 96, 96]}>
-        {({ hasExpenses, lastResult }) => (
-          <ScrollContent>
-            {lastResult && <InsightList result={lastResult} />}
-            {!lastResult && hasExpenses && (
-              <EmptyState
-                icon="bulb-outline"
-                title={`A fresh look at ${monthName}`}
-                message={`${isPremium ? 'Get' : 'With Premium, get'} a few tips from your spending by category, compared with ${previousMonthName}.`}
-              />
-            )}
-            {!lastResult && !hasExpenses && (
-              <EmptyState
-                icon="receipt-outline"
-                title="No expenses yet"
-                message={`Log some ${monthName} spending, then come back for tips.`}
-              />
-            )}
-          </ScrollContent>
-        )}
+    <Screen
+      header={<StackHeader title="Insights" />}
+      footer={insightsQuery.data && renderFooter(insightsQuery.data)}
+    >
+      <QueryView query={insightsQuery} skeleton={[118, 118, 118]}>
+        {(insights) => <ScrollContent>{renderContent(insights)}</ScrollContent>}
       </QueryView>
       <AiConsentSheet prompt={request.consentPrompt} />
     </Screen>

@@ -25,9 +25,12 @@ export function Offer({ controller }: { controller: PaywallController }) {
       {!isCompact && <Benefits />}
       <PlanList controller={controller} />
       {isCompact && <Benefits />}
-      <Text variant="caption" color="textSecondary" isCentered>
-        Renews automatically. Cancel anytime in your store account. The rest of Nestkeep stays free.
-      </Text>
+      {!controller.hasPlansError && (
+        <Text variant="caption" color="textSecondary" isCentered>
+          Renews automatically. Cancel anytime in your store account. The rest of Nestkeep stays
+          free.
+        </Text>
+      )}
     </ScrollContent>
   );
 }

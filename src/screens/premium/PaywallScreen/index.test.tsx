@@ -67,6 +67,14 @@ describe('the offer', () => {
     expect(await screen.findByText('Monthly Premium')).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).toBeNull();
   });
+
+  it('is replaced by links to the features for a subscriber', async () => {
+    const { press } = await openPaywall({ subscription: 'monthly' });
+
+    await press('Category caps');
+
+    expect(listRouteNames()).toEqual(['Tabs', 'CategoryCaps']);
+  });
 });
 
 describe('a purchase', () => {

@@ -97,5 +97,7 @@ it('gives AI consent through the consent sheet', async () => {
   await press('AI features', 'switch');
   await press('Agree and continue');
 
-  expect(screen.getByRole('switch', { name: 'AI features' })).toBeChecked();
+  expect(
+    await screen.findByRole('switch', { name: 'AI features', checked: true }),
+  ).toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ export function PremiumSection() {
               <ListRow
                 role="link"
                 title="Manage subscription"
-                subtitle="Change or cancel in the store"
+                subtitle="Change plan or cancel"
                 leading={<IconTile icon="card" color={palette.blue} />}
                 trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
                 onPress={openStore.run}

@@ -16,7 +16,7 @@ export function Headline({ title, subtitle, hasIcon = true }: HeadlineProps) {
     <View style={styles.headline}>
       {hasIcon && (
         <View style={styles.icon}>
-          <IconTile icon="sparkles" size={60} />
+          <IconTile icon="sparkles" size={56} />
         </View>
       )}
       <Text role="heading" variant="title" isCentered>

@@ -37,7 +37,7 @@ function PlanOption({ plan, savingPercent, isSelected, ...props }: PlanOptionPro
     >
       <CheckMark isChecked={isSelected} />
       <View style={styles.text}>
-        <Row isSpread wraps style={styles.nameAndPrice}>
+        <Row isSpread wraps rowGap="none">
           <Text variant="rowTitle">{name}</Text>
           <Text variant="rowTitle" style={styles.price}>
             {displayPrice} / {period}

@@ -17,6 +17,5 @@ export const useStyles = createStyles(({ colors }) => ({
   },
   selected: { borderColor: colors.accentText, boxShadow: `0 0 0 1px ${colors.accentText}` },
   text: { flex: 1, gap: 1 },
-  nameAndPrice: { rowGap: 0 },
   price: { flexShrink: 1 },
 }));
