@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
 
 import { summarizeError } from '@/lib/domain/errors';
 import { useUpdateSettingsMutation } from '@/store/settings';
@@ -28,7 +27,6 @@ export function useAiRequest<Result, Argument>(
   trigger: (argument: Argument) => MutationCall<Result>,
   { onSuccess }: { onSuccess?: (result: Result) => void } = {},
 ) {
-  const dispatch = useDispatch();
   const { aiConsentGiven } = useSettings();
   const [updateSettings] = useUpdateSettingsMutation();
   const [refreshEntitlement] = useRefreshEntitlementMutation();
@@ -42,13 +40,11 @@ export function useAiRequest<Result, Argument>(
 
   async function run(argument: Argument) {
     if (callRef.current) return;
-    const action = trigger(argument);
-    const call: MutationCall<Result> = typeof action === 'function' ? dispatch(action) : action;
-    callRef.current = call;
+    callRef.current = trigger(argument);
     setIsRunning(true);
     setErrorCode(null);
     try {
-      const result = await call.unwrap();
+      const result = await callRef.current.unwrap();
       setData(result);
       onSuccess?.(result);
     } catch (error) {

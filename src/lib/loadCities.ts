@@ -2,6 +2,5 @@ import type { CitiesByArea } from '@/lib/domain/premium/region';
 
 /** Evaluates the city table on first use, which keeps it out of startup. */
 export function loadCities(): CitiesByArea {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   return require('@assets/cities.generated.json') as CitiesByArea;
 }

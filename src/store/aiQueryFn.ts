@@ -39,7 +39,7 @@ async function createAiSession(context: StoreContext, signal: AbortSignal) {
   };
 }
 
-export interface AiContext extends StoreContext {
+interface AiContext extends StoreContext {
   /** Adds the install id, the entitlement, the abort signal and, for prices, the region. */
   ai: Awaited<ReturnType<typeof createAiSession>>;
 }

@@ -73,7 +73,7 @@ export function InsightsScreen({ navigation, route }: StackScreenProps<'Insights
             </Text>
           )}
           <Button
-            label="Back to Budget"
+            label="Go to Budget"
             variant="secondary"
             onPress={() => navigation.popTo('Tabs', { screen: 'Budget', params: { month } })}
           />
