@@ -26,6 +26,14 @@ it('requires every term, in any order', () => {
   expect(searchIds('price dinner')).toEqual(['shop']);
 });
 
+it('ignores the stop words of a question', () => {
+  expect(searchIds('How do I reheat my rice?')).toEqual(['cook']);
+});
+
+it('searches for a stop word that is the whole query', () => {
+  expect(searchIds('the')).toEqual(['cook']);
+});
+
 it('matches a partly typed word', () => {
   expect(searchIds('rehe')).toEqual(['cook']);
 });

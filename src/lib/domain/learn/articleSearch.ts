@@ -4,6 +4,13 @@ import { normalizeSearchText } from '../text';
 import { listTextBlocks, type Article } from './articles';
 import { TOPIC_NAMES } from './topics';
 
+// Dropped from a query, so that a question finds the same articles as its keywords.
+const STOP_WORDS = new Set(
+  'a an and are can do does for how i in is it my of on should the to what when why with'.split(
+    ' ',
+  ),
+);
+
 interface IndexEntry {
   article: Article;
   titleWords: string[];
@@ -64,9 +71,11 @@ export function createSearchIndex(articles: readonly Article[]): IndexEntry[] {
   }));
 }
 
-/** Lists the articles that contain every term of `query`, with title and topic matches first. */
+/** Lists the articles that contain every keyword of `query`, with title and topic matches first. */
 export function searchArticles(index: readonly IndexEntry[], query: string): ArticleMatch[] {
-  const matchers = splitWords(query).map(createWordMatcher);
+  const terms = splitWords(query);
+  const keywords = terms.filter((term) => !STOP_WORDS.has(term));
+  const matchers = (keywords.length > 0 ? keywords : terms).map(createWordMatcher);
   if (matchers.length === 0) return [];
   return index
     .flatMap((entry) => scoreEntry(entry, matchers) ?? [])

@@ -45,7 +45,7 @@ describe('years', () => {
   it.each(['', '0', '51', '2.5', '-3', 'ten', '10 months', '1e1'])('rejects "%s"', (text) => {
     const { error } = yearsInput.schema.safeParse(text);
 
-    expect(error?.issues[0]?.message).toBe('Enter a whole number of years from 1 to 50.');
+    expect(error?.issues[0]?.message).toBe('Enter a whole number from 1 to 50.');
   });
 });
 
@@ -66,7 +66,7 @@ describe('rate', () => {
   it.each(['', '%', '-1', '20.01', '1,000', '6.5.1', '6%5', 'six'])('rejects "%s"', (text) => {
     const { error } = rateInput.schema.safeParse(text);
 
-    expect(error?.issues[0]?.message).toBe('Enter a rate from 0 to 20, with up to 2 decimals.');
+    expect(error?.issues[0]?.message).toBe('Enter a rate from 0 to 20, like 6.25%.');
   });
 
   it.each(['en-US', 'de-DE', 'fr-FR', 'tr-TR', 'ar-EG'])('parses its own %s format', (locale) => {

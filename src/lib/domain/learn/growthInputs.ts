@@ -53,7 +53,7 @@ export function createMonthlyAmountInput(money: MoneyFormatter): GrowthInput {
 }
 
 export function createYearsInput(): GrowthInput {
-  const message = `Enter a whole number of years from 1 to ${MAX_YEARS}.`;
+  const message = `Enter a whole number from 1 to ${MAX_YEARS}.`;
   return {
     minimum: 1,
     maximum: MAX_YEARS,
@@ -67,8 +67,8 @@ export function createYearsInput(): GrowthInput {
 }
 
 export function createRateInput(locale: string): GrowthInput {
-  const message = `Enter a rate from 0 to ${MAX_RATE_PERCENT}, with up to 2 decimals.`;
   const format = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: 2 });
+  const message = `Enter a rate from 0 to ${MAX_RATE_PERCENT}, like ${format.format(0.0625)}.`;
   return {
     minimum: 0,
     maximum: MAX_RATE_PERCENT,

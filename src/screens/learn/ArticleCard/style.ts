@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  card: { padding: 14, gap: 10 },
+  card: { paddingVertical: 14, gap: 10 },
   text: { flex: 1, gap: 1 },
 });

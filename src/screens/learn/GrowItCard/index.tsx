@@ -14,8 +14,8 @@ export function GrowItCard() {
     <ListCard style={styles.card}>
       <ListRow
         title="Grow It"
-        subtitle="See what a little each month could become"
-        leading={<IconTile icon="trending-up" color={palette.teal} />}
+        subtitle="See what a little could become"
+        leading={<IconTile icon="trending-up" color={palette.teal} size={56} />}
         hasChevron
         onPress={() => navigation.navigate('GrowIt')}
       />

@@ -1,5 +1,5 @@
-import { applyOpacity, createStyles, spacing } from '@/lib/theme';
+import { applyOpacity, createStyles } from '@/lib/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  card: { paddingVertical: spacing.xs, borderColor: applyOpacity(colors.accentText, 0.5) },
+  card: { paddingVertical: 6, borderColor: applyOpacity(colors.accentText, 0.5) },
 }));

@@ -1,4 +1,5 @@
 import { applyOpacity, createStyles, fonts, radius, spacing, typography } from '@/lib/theme';
+import { palette } from '@/lib/theme/appearances';
 
 export const useStyles = createStyles(({ colors }) => ({
   // Each weight is its own font family, so fontWeight would only synthesize a bold face.
@@ -10,8 +11,8 @@ export const useStyles = createStyles(({ colors }) => ({
     padding: spacing.lg,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: applyOpacity(colors.warning, 0.35),
-    backgroundColor: applyOpacity(colors.warning, 0.08),
+    borderColor: applyOpacity(palette.amber, 0.45),
+    backgroundColor: applyOpacity(palette.amber, 0.1),
   },
   listItem: { alignItems: 'flex-start' },
   stepNumber: {

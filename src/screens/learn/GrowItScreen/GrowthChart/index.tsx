@@ -90,6 +90,11 @@ export function GrowthChart({ plan, summary }: { plan: GrowthPlan | null; summar
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {plan && width > 0 && <Plot plan={plan} width={width} height={height} />}
+        {!plan && (
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} isCentered>
+            {summary}
+          </Text>
+        )}
       </View>
       <Row isSpread>
         {axisLabels.map((label, index) => (

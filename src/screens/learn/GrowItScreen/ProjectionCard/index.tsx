@@ -15,11 +15,11 @@ import { ContributionsKey, GrowthChart } from '../GrowthChart';
 import { styles } from './style';
 
 const PLACEHOLDER_TEXTS = {
-  caption: 'Check the numbers below',
+  caption: 'Check the numbers',
   balance: '—',
   contributed: '—',
   growth: '—',
-  chartSummary: 'The chart appears when all three numbers are filled in.',
+  chartSummary: 'Your chart will appear here.',
 };
 
 function formatProjection(plan: GrowthPlan, money: MoneyFormatter): typeof PLACEHOLDER_TEXTS {

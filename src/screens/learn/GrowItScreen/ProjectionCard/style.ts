@@ -4,5 +4,5 @@ import { spacing } from '@/lib/theme';
 
 export const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  total: { flexGrow: 1, minWidth: '45%', gap: 1 },
+  total: { flexGrow: 1, minWidth: '35%', gap: 1 },
 });
