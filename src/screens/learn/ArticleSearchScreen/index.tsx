@@ -33,9 +33,15 @@ export function ArticleSearchScreen({ navigation }: StackScreenProps<'ArticleSea
   return (
     <Screen header={<StackHeader title="Search" />}>
       <View style={styles.field}>
-        <SearchField label="Search guides and tips" value={text} onChangeText={setText} autoFocus />
+        <SearchField
+          label="Search guides and tips"
+          placeholder="Guides and tips"
+          value={text}
+          onChangeText={setText}
+          autoFocus
+        />
       </View>
-      <ScrollContent key={query}>
+      <ScrollContent>
         {query === '' && (
           <Section title="Try a search">
             <Row wraps>
@@ -50,7 +56,7 @@ export function ArticleSearchScreen({ navigation }: StackScreenProps<'ArticleSea
             <EmptyState
               icon="search-outline"
               title="Nothing on that yet"
-              message="Try one simple word, like “sink” or “dinner.”"
+              message="Try one word, like “sink.”"
               action={{ label: 'Start over', variant: 'secondary', onPress: () => setText('') }}
             />
           </View>
