@@ -200,7 +200,7 @@ describe('away days', () => {
   it('names the co-parent in the day view', async () => {
     await renderApp({ household: 'coparenting', route: ['MealDay', { date: '2027-01-18' }] });
 
-    expect(await screen.findByText('The kids stay with Sam this night.')).toBeOnTheScreen();
+    expect(await screen.findByText('The kids spend the night with Sam.')).toBeOnTheScreen();
   });
 });
 

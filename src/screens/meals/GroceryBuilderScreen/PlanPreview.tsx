@@ -21,7 +21,7 @@ export function PlanPreview({ range }: { range: DateRange }) {
               {...(recipeMealCount === 0
                 ? {
                     title: 'No recipes on these days',
-                    subtitle: 'Plan a saved recipe first, or start an empty list',
+                    subtitle: 'Plan one, or start with an empty list',
                   }
                 : {
                     title: formatCount(lines.length, 'item'),

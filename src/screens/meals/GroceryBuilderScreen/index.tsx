@@ -53,7 +53,7 @@ function BuilderForm({ list }: { list: GroceryList | null }) {
             <ListCard>
               <SwitchRow
                 title="Start fresh"
-                subtitle="Clears your check marks and the items you added"
+                subtitle="Clears check marks and added items"
                 isOn={field.value}
                 onChange={field.onChange}
               />

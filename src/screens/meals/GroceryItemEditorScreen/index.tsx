@@ -48,7 +48,7 @@ export function GroceryItemEditorScreen({ route }: StackScreenProps<'GroceryItem
             control={control}
             name="unit"
             label="Unit"
-            placeholder="g, cup, can"
+            placeholder="g, cup…"
             autoCapitalize="none"
             autoCorrect={false}
           />

@@ -7,7 +7,6 @@ import { ListRow } from '@/components/ListRow';
 import type { IsoDate } from '@/lib/domain/dates';
 import type { Meal } from '@/lib/domain/meals/meal';
 import { MEAL_SLOT_NAMES, type MealSlot } from '@/lib/domain/mealSlots';
-import { formatPrepTime } from '@/lib/domain/recipes/recipe';
 import { formatCount } from '@/lib/domain/text';
 import { MEAL_SLOT_APPEARANCES } from '@/lib/theme/appearances';
 
@@ -37,7 +36,7 @@ export function SlotCard({ date, slot, meal }: SlotCardProps) {
     );
   }
 
-  const { title, recipeId, servings, prepMinutes } = meal;
+  const { title, recipeId, servings } = meal;
   const details = [MEAL_SLOT_NAMES[slot], servings && formatCount(servings, 'serving')];
   return (
     <ListCard>
@@ -45,15 +44,13 @@ export function SlotCard({ date, slot, meal }: SlotCardProps) {
         {...rowProps}
         title={title}
         subtitle={details.filter(Boolean).join(' · ')}
-        trailing={<Icon name="pencil" size={18} color="textSecondary" />}
+        trailing={<Icon name="create-outline" size={21} color="textSecondary" />}
       />
       {recipeId && (
         <ListRow
           title="View recipe"
           titleColor="accentText"
           aria-label={`View the recipe for ${title}`}
-          value={prepMinutes ? formatPrepTime(prepMinutes) : undefined}
-          valueColor="textSecondary"
           hasChevron
           onPress={() => navigation.navigate('RecipeDetail', { recipeId })}
         />

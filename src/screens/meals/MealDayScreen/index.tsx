@@ -20,35 +20,35 @@ export function MealDayScreen({ navigation, route }: StackScreenProps<'MealDay'>
   const today = useToday();
   const coparent = useCoparent();
   const { formatDate } = useDateFormatter();
-  const range = { fromDate: route.params.date, toDate: route.params.date };
+  const requestedDate = route.params.date;
+  const range = { fromDate: requestedDate, toDate: requestedDate };
   const mealsQuery = useListMealsQuery(range);
   const { data: awayDates = [] } = useListAwayDatesQuery(range);
+  const date = mealsQuery.data?.range.fromDate ?? requestedDate;
 
   return (
-    <Screen header={<StackHeader title={range.fromDate === today ? 'Today’s meals' : 'Meals'} />}>
-      <QueryView query={mealsQuery} skeleton={[44, 76, 76, 76, 76]}>
-        {({ range: { fromDate: date }, meals }) => (
-          <ScrollContent>
-            <PeriodSelector
-              unit="day"
-              title={formatDate(date, 'long')}
-              onStep={(direction) =>
-                navigation.setParams({ date: addDays(route.params.date, direction) })
-              }
-            />
-            {coparent && awayDates.includes(date) && (
-              <Banner
-                tone="info"
-                icon="briefcase"
-                message={`The kids stay with ${coparent.name} this night.`}
-              />
-            )}
-            {MEAL_SLOTS.map((slot) => (
-              <SlotCard key={slot} date={date} slot={slot} meal={findMeal(meals, { date, slot })} />
-            ))}
-          </ScrollContent>
+    <Screen header={<StackHeader title={date === today ? 'Today’s meals' : 'Meals'} />}>
+      <ScrollContent>
+        <PeriodSelector
+          unit="day"
+          title={formatDate(date, 'long')}
+          onStep={(direction) => navigation.setParams({ date: addDays(requestedDate, direction) })}
+        />
+        {coparent && awayDates.includes(date) && (
+          <Banner
+            tone="info"
+            icon="briefcase"
+            message={`The kids spend the night with ${coparent.name}.`}
+          />
         )}
-      </QueryView>
+        <QueryView isInline query={mealsQuery} skeleton={[70, 70, 70, 70]}>
+          {({ meals }) =>
+            MEAL_SLOTS.map((slot) => (
+              <SlotCard key={slot} date={date} slot={slot} meal={findMeal(meals, { date, slot })} />
+            ))
+          }
+        </QueryView>
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,26 +1,36 @@
 import { useState } from 'react';
 
 import { AWAY_DAY_BACKGROUND, AwayLegend } from '@/components/AwayMarker';
-import { Row } from '@/components/Layout';
 import { MonthCalendar, type DayDecoration } from '@/components/MonthCalendar';
 import { QueryView } from '@/components/QueryView';
-import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useClock';
 import { useCoparent } from '@/hooks/useCoparent';
-import { getMonth, getMonthRange, type IsoDate, type IsoMonth } from '@/lib/domain/dates';
+import { useLocale } from '@/hooks/useSettings';
+import {
+  getMonth,
+  getMonthRange,
+  listMonthGridWeeks,
+  type IsoDate,
+  type IsoMonth,
+} from '@/lib/domain/dates';
 import type { Meal } from '@/lib/domain/meals/meal';
 import { MEAL_SLOT_NAMES, MEAL_SLOTS } from '@/lib/domain/mealSlots';
 import { useListMealsQuery } from '@/store/meals';
 import { useListAwayDatesQuery } from '@/store/parentingSchedule';
 
-import { SlotDot } from '../components/SlotDot';
+import { SlotDot, SlotLegend } from '../components/SlotDot';
+
+const CALENDAR_FRAME_HEIGHT = 118;
+const WEEK_HEIGHT = 46;
 
 export function MealCalendar({ onPressDay }: { onPressDay: (date: IsoDate) => void }) {
   const coparent = useCoparent();
   const currentMonth = getMonth(useToday());
   // Null follows the current month, including across midnight.
   const [chosenMonth, setChosenMonth] = useState<IsoMonth | null>(null);
-  const range = getMonthRange(chosenMonth ?? currentMonth);
+  const requestedMonth = chosenMonth ?? currentMonth;
+  const weekCount = listMonthGridWeeks(requestedMonth, useLocale().firstWeekday).length;
+  const range = getMonthRange(requestedMonth);
   const mealsQuery = useListMealsQuery(range);
   const { data: awayDates = [] } = useListAwayDatesQuery(range);
 
@@ -37,19 +47,18 @@ export function MealCalendar({ onPressDay }: { onPressDay: (date: IsoDate) => vo
   const legend = (
     <>
       {MEAL_SLOTS.map((slot) => (
-        <Row key={slot} gap="xs">
-          <SlotDot slot={slot} />
-          <Text variant="caption" color="textSecondary">
-            {MEAL_SLOT_NAMES[slot]}
-          </Text>
-        </Row>
+        <SlotLegend key={slot} slot={slot} label={MEAL_SLOT_NAMES[slot]} />
       ))}
       <AwayLegend />
     </>
   );
 
   return (
-    <QueryView isInline query={mealsQuery} skeleton={[394]}>
+    <QueryView
+      isInline
+      query={mealsQuery}
+      skeleton={[CALENDAR_FRAME_HEIGHT + weekCount * WEEK_HEIGHT]}
+    >
       {({ range: { fromDate }, meals }) => (
         <MonthCalendar
           month={getMonth(fromDate)}

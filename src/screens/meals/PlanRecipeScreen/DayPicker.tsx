@@ -1,16 +1,17 @@
 import { useState } from 'react';
 
+import { FieldMessage } from '@/components/Field';
 import { Icon } from '@/components/Icon';
 import { MonthCalendar, type DayDecoration } from '@/components/MonthCalendar';
-import { Text } from '@/components/Text';
+import { Section } from '@/components/Section';
 import { useDateFormatter } from '@/hooks/useSettings';
 import { getMonth, getMonthRange, type IsoDate } from '@/lib/domain/dates';
 import { findMeal } from '@/lib/domain/meals/meal';
-import type { MealSlot } from '@/lib/domain/mealSlots';
+import { MEAL_SLOT_NAMES, type MealSlot } from '@/lib/domain/mealSlots';
 import { applyOpacity, useTheme } from '@/lib/theme';
 import { useListMealsQuery } from '@/store/meals';
 
-import { SlotDot } from '../components/SlotDot';
+import { SlotDot, SlotLegend } from '../components/SlotDot';
 
 interface DayPickerProps {
   /** Days on which this slot is occupied have a dot. */
@@ -31,7 +32,7 @@ export function DayPicker({ slot, value, onChange }: DayPickerProps) {
       return {
         description: 'selected',
         marker: <Icon name="checkmark" size={12} />,
-        backgroundColor: applyOpacity(colors.accentFill, 0.45),
+        backgroundColor: applyOpacity(colors.accentFill, 0.55),
       };
     }
     const meal = findMeal(meals, { date, slot });
@@ -39,17 +40,15 @@ export function DayPicker({ slot, value, onChange }: DayPickerProps) {
   }
 
   return (
-    <MonthCalendar
-      month={month}
-      onChangeMonth={setMonth}
-      getDayDecoration={getDayDecoration}
-      onPressDay={onChange}
-      legend={
-        <Text variant="caption" color="textSecondary" aria-live="polite" isCentered>
-          {formatDate(value, 'long')}
-          {selectedMeal && ` · replaces ${selectedMeal.title}`}
-        </Text>
-      }
-    />
+    <Section title={formatDate(value, 'long')}>
+      <FieldMessage hint={selectedMeal && `Already planned: ${selectedMeal.title}`} />
+      <MonthCalendar
+        month={month}
+        onChangeMonth={setMonth}
+        getDayDecoration={getDayDecoration}
+        onPressDay={onChange}
+        legend={<SlotLegend slot={slot} label={`${MEAL_SLOT_NAMES[slot]} already planned`} />}
+      />
+    </Section>
   );
 }

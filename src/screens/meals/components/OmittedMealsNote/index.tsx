@@ -4,6 +4,6 @@ import { Banner } from '@/components/Banner';
 export function OmittedMealsNote({ titles }: { titles: string[] }) {
   if (titles.length === 0) return null;
   return (
-    <Banner tone="info" title="Left out, with no recipe attached" message={titles.join(' · ')} />
+    <Banner tone="info" title="Left out: meals without a recipe" message={titles.join(', ')} />
   );
 }

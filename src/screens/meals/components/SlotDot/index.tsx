@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
 import type { MealSlot } from '@/lib/domain/mealSlots';
 import { MEAL_SLOT_APPEARANCES } from '@/lib/theme/appearances';
 
@@ -11,5 +13,16 @@ export function SlotDot({ slot }: { slot: MealSlot }) {
       testID={`${slot}-dot`}
       style={[styles.dot, { backgroundColor: MEAL_SLOT_APPEARANCES[slot].color }]}
     />
+  );
+}
+
+export function SlotLegend({ slot, label }: { slot: MealSlot; label: string }) {
+  return (
+    <Row gap="xs" style={styles.shrinking}>
+      <SlotDot slot={slot} />
+      <Text variant="caption" color="textSecondary" style={styles.shrinking}>
+        {label}
+      </Text>
+    </Row>
   );
 }

@@ -15,7 +15,7 @@ interface SlotPickerProps {
 export function SlotPicker({ value, onChange }: SlotPickerProps) {
   const styles = useStyles();
   return (
-    <Row wraps role="radiogroup" aria-label="Meal">
+    <Row gap="xs" role="radiogroup" aria-label="Meal">
       {MEAL_SLOTS.map((slot) => (
         <Touchable
           key={slot}
@@ -26,7 +26,12 @@ export function SlotPicker({ value, onChange }: SlotPickerProps) {
           style={[styles.tile, slot === value && styles.selected]}
         >
           <Icon name={MEAL_SLOT_APPEARANCES[slot].icon} tint={MEAL_SLOT_APPEARANCES[slot].color} />
-          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {MEAL_SLOT_NAMES[slot]}
           </Text>
         </Touchable>

@@ -2,12 +2,10 @@ import { applyOpacity, createStyles, radius, spacing } from '@/lib/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   tile: {
-    flexGrow: 1,
-    minWidth: 60,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.field,
     borderWidth: 2,
     borderColor: colors.border,
