@@ -19,7 +19,8 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.tsx'],
-  fakeTimers: { enableGlobally: true },
+  // The store notifies subscribers in a microtask, which a fake timer would hold back.
+  fakeTimers: { enableGlobally: true, doNotFake: ['queueMicrotask'] },
   testTimeout: 60_000,
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -60,7 +60,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
         <View style={styles.marker}>{marker}</View>
         {cornerIcon && (
           <View style={styles.corner}>
-            <Icon name={cornerIcon} size={10} color="textSecondary" />
+            <Icon name={cornerIcon} size={10} color="info" />
           </View>
         )}
       </View>

@@ -21,7 +21,7 @@ export const useStyles = createStyles(({ colors }) => ({
   today: { borderColor: colors.accentText, backgroundColor: applyOpacity(colors.accentFill, 0.14) },
   dayNumber: { fontSize: 15 },
   marker: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  corner: { position: 'absolute', top: 1, right: 1 },
+  corner: { position: 'absolute', top: -1, right: -1 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,10 @@
-import { countDaysBetween, type ClockTime, type IsoDate, type IsoMonth } from './dates';
+import {
+  countDaysBetween,
+  type ClockTime,
+  type DateRange,
+  type IsoDate,
+  type IsoMonth,
+} from './dates';
 import type { Locale } from './locale';
 
 const DATE_STYLES = {
@@ -34,6 +40,8 @@ export interface DateFormatter {
   formatDate(date: IsoDate | IsoMonth, style: DateStyle): string;
   /** Returns Yesterday, Today, Tomorrow or a short date, with its year when that is not today's. */
   formatRelativeDate(date: IsoDate, today: IsoDate): string;
+  /** Jan 11 – Jan 17, with years when an end is not in today's year. */
+  formatDateRange(range: DateRange, today: IsoDate): string;
   formatTime(time: ClockTime): string;
 }
 
@@ -55,12 +63,17 @@ export function createDateFormatter({ regionCode, uses24HourClock }: Locale): Da
     return formatValue(date, style, DATE_STYLES[style]);
   }
 
+  function formatShortDate(date: IsoDate, today: IsoDate) {
+    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'shortWithYear');
+  }
+
+  function formatDateRange({ fromDate, toDate }: DateRange, today: IsoDate) {
+    const dates = fromDate === toDate ? [fromDate] : [fromDate, toDate];
+    return dates.map((date) => formatShortDate(date, today)).join(' – ');
+  }
+
   function formatRelativeDate(date: IsoDate, today: IsoDate) {
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return (
-      RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
-      formatDate(date, isCurrentYear ? 'short' : 'shortWithYear')
-    );
+    return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatShortDate(date, today);
   }
 
   function formatTime(time: ClockTime) {
@@ -69,5 +82,5 @@ export function createDateFormatter({ regionCode, uses24HourClock }: Locale): Da
     return formatValue(`2000-01-01T${time}Z`, 'time', options);
   }
 
-  return { formatDate, formatRelativeDate, formatTime };
+  return { formatDate, formatRelativeDate, formatDateRange, formatTime };
 }
