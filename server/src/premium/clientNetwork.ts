@@ -5,6 +5,6 @@ export function getClientNetwork(address: string | undefined): string {
   if (address === undefined || !ipaddr.isValid(address)) return 'unknown';
   const parsedAddress = ipaddr.process(address);
   return parsedAddress instanceof ipaddr.IPv6
-    ? parsedAddress.parts.slice(0, 4).join(':')
+    ? `${ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString()}/64`
     : parsedAddress.toString();
 }
