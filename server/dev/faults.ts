@@ -9,7 +9,8 @@ export const injectFault: RequestHandler = (request, response, next) => {
   const fault = request.get('X-Dev-Fault');
   switch (fault) {
     case undefined:
-      return next();
+      next();
+      return;
     case 'slow': {
       const timer = setTimeout(next, SLOW_RESPONSE_DELAY_MS);
       response.once('close', () => clearTimeout(timer));

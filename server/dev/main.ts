@@ -6,7 +6,6 @@ import {
   readEnvironment,
   serverConfigSchema,
 } from '../src/config.js';
-import { createDatabase } from '../src/database/database.js';
 import { createLogger } from '../src/logger.js';
 import { createOpenAiClient } from '../src/model/openAiClient.js';
 import { startServer } from '../src/server.js';
@@ -39,13 +38,11 @@ await prepareDatabase(config.DATABASE_URL);
 
 const logStream = pinoPretty({ ignore: 'pid,hostname', singleLine: true });
 const logger = createLogger(config.LOG_LEVEL, logStream);
-const dependencies = { config, logger, database: createDatabase(config.DATABASE_URL) };
-const app = createDevApp({
-  ...dependencies,
-  realModelClient: modelConfig ? createOpenAiClient(modelConfig) : undefined,
-});
+const realModelClient = modelConfig ? createOpenAiClient(modelConfig) : undefined;
 
-const { address } = await startServer(app, dependencies);
+const { address } = await startServer(config, logger, (context) =>
+  createDevApp(context, realModelClient),
+);
 logger.info(
   `AI server listening on ${config.HOST ?? 'all interfaces'}, port ${address.port}, ` +
     `with ${modelConfig?.MODEL_NAME ?? 'the fixed model'}`,

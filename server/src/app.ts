@@ -1,10 +1,6 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import type { Logger } from 'pino';
 import { ApiError } from './apiError.js';
-import type { ServerConfig } from './config.js';
-import type { Database } from './database/database.js';
-import { recordUsage } from './database/usage.js';
 import { insightsEndpoint } from './endpoints/insights.js';
 import { pricesEndpoint } from './endpoints/prices.js';
 import { recipeEndpoint } from './endpoints/recipe.js';
@@ -15,31 +11,22 @@ import { createRequestLogger } from './http/requestLogger.js';
 import type { ModelClient } from './model/modelClient.js';
 import { createAuthorizer } from './premium/authorizer.js';
 import type { PurchaseVerifier } from './premium/purchaseVerifier.js';
+import type { ServerContext } from './server.js';
 
-export interface AppDependencies {
-  config: ServerConfig;
-  database: Database;
-  logger: Logger;
+/** The outside services, which each entry point supplies. */
+interface AppAdapters {
   modelClient: ModelClient;
   verifyPurchase: PurchaseVerifier;
 }
 
-export function createApp({
-  config,
-  database,
-  logger,
-  modelClient,
-  verifyPurchase,
-}: AppDependencies): Express {
+export function createApp(
+  { config, logger, database, usageRecorder }: ServerContext,
+  { modelClient, verifyPurchase }: AppAdapters,
+): Express {
   const services: GenerationServices = {
     authorize: createAuthorizer({ config, database, verifyPurchase }),
     modelClient,
-    recordUsage: (endpoint, usage) => {
-      // A reply that is already paid for is delivered even if its statistics are lost.
-      recordUsage(database, endpoint, usage).catch((error: unknown) => {
-        logger.error({ err: error }, 'recording token usage failed');
-      });
-    },
+    usageRecorder,
     requestTimeoutMs: config.REQUEST_TIMEOUT_MS,
   };
 

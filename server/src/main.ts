@@ -1,7 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { createApp } from './app.js';
 import { loadConfig, productionConfigSchema, readEnvironment } from './config.js';
-import { createDatabase } from './database/database.js';
 import { createLogger } from './logger.js';
 import { createOpenAiClient } from './model/openAiClient.js';
 import { APPLE_ROOT_FINGERPRINT } from './premium/appleSignature.js';
@@ -12,22 +11,19 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 const config = loadConfig(productionConfigSchema, readEnvironment());
 const logger = createLogger(config.LOG_LEVEL);
-const dependencies = {
-  config,
-  logger,
-  database: createDatabase(config.DATABASE_URL),
-  modelClient: createOpenAiClient(config),
-  verifyPurchase: createStoreVerifier(config, {
-    appleRootFingerprint: APPLE_ROOT_FINGERPRINT,
-    fetch,
-  }),
-};
+const modelClient = createOpenAiClient(config);
+const verifyPurchase = createStoreVerifier(config, {
+  appleRootFingerprint: APPLE_ROOT_FINGERPRINT,
+  fetch,
+});
 
 if (!config.GOOGLE_SERVICE_ACCOUNT_JSON) {
   logger.warn('GOOGLE_SERVICE_ACCOUNT_JSON is unset, so Google Play purchases get 503');
 }
 
-const server = await startServer(createApp(dependencies), dependencies);
+const server = await startServer(config, logger, (context) =>
+  createApp(context, { modelClient, verifyPurchase }),
+);
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
   logger[err ? 'fatal' : 'info']({ signal, err }, 'shutting down');

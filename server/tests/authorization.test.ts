@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 import { getClientNetwork } from '../src/premium/clientNetwork.js';
 import { appleSigner } from './support/appleSigner.js';
 import { expectError } from './support/expectations.js';
@@ -8,6 +8,11 @@ import { buildLineItem } from './support/googleMock.js';
 import { buildEntitlement, DEV_PROOF, ENDPOINT_NAMES, VALID_PROOF } from './support/requests.js';
 
 const HOUR_MS = 60 * 60 * 1000;
+
+function advanceSystemTime(durationMs: number): void {
+  vi.setSystemTime(Date.now() + durationMs);
+  onTestFinished(() => void vi.useRealTimers());
+}
 
 describe.for(ENDPOINT_NAMES)('the entitlement of /v1/%s', (endpoint) => {
   it.for([
@@ -51,12 +56,12 @@ describe('the verification cache', () => {
     expect(verification?.expiresAt.toISOString()).toBe(lineItem.expiryTime);
   });
 
-  it('detects a refund once the entry has expired', async ({ server, google, database }) => {
+  it('detects a refund after an hour', async ({ server, google }) => {
     const proof = google.addPurchase();
     await server.postProof(proof);
     google.addPurchase({ subscriptionState: 'SUBSCRIPTION_STATE_EXPIRED' }, proof.purchaseToken);
 
-    await database.verifications.update({ expiresAt: new Date(Date.now() - 1) }, { where: {} });
+    advanceSystemTime(HOUR_MS);
 
     expectError(await server.postProof(proof), 402, 'premiumRequired');
   });
@@ -101,11 +106,11 @@ describe('the daily quota', () => {
     expect((await server.postProof(otherProof)).status).toBe(200);
   });
 
-  it('resets when its window ends', async ({ startInstance, database }) => {
+  it('resets when its window ends', async ({ startInstance }) => {
     const server = await startInstance({ DAILY_QUOTA: '1' });
     await server.post('recipe');
 
-    await database.rateLimits.update({ expire: Date.now() - 1 }, { where: {} });
+    advanceSystemTime(24 * HOUR_MS);
 
     expect((await server.post('recipe')).status).toBe(200);
   });

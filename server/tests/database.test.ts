@@ -112,6 +112,17 @@ describe('a database outage', () => {
     expect(model.calls).toHaveLength(0);
   });
 
+  it('returns 503 for a subscriber whose verification is in memory', async ({
+    server,
+    temporaryDatabase,
+  }) => {
+    await server.post('recipe');
+
+    await startOutage(temporaryDatabase);
+
+    expectError(await server.post('recipe'), 503, 'databaseUnavailable');
+  });
+
   it('does not discard a reply that is in flight', async ({ server, model, temporaryDatabase }) => {
     model.holdReplies();
     const pendingStatus = server.post('recipe').then(({ status }) => status);

@@ -5,6 +5,7 @@ import { serverConfigSchema } from '../src/config.js';
 import { createLogger } from '../src/logger.js';
 import { insightsResponseSchema } from '../src/schemas/insights.js';
 import { recipeResponseSchema } from '../src/schemas/recipe.js';
+import { startServer } from '../src/server.js';
 import { spawnEntry } from './support/entryProcess.js';
 import { expectError } from './support/expectations.js';
 import { it as baseIt } from './support/fixtures.js';
@@ -14,12 +15,11 @@ import { buildEntitlement, type Client, createClient, DEV_PROOF } from './suppor
 const entitlement = buildEntitlement(DEV_PROOF);
 
 const it = baseIt.extend<{ devServer: Client }>({
-  devServer: async ({ environment, database }, use) => {
+  devServer: async ({ environment }, use) => {
     const config = serverConfigSchema.parse(environment);
-    const app = createDevApp({ config, database, logger: createLogger('silent') });
-    const { url, close } = await listenOnLoopback(app);
-    await use(createClient(url));
-    close();
+    const { address, stop } = await startServer(config, createLogger('silent'), createDevApp);
+    await use(createClient(`http://127.0.0.1:${address.port}`));
+    await stop();
   },
 });
 

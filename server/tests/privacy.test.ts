@@ -57,6 +57,7 @@ describe('privacy', () => {
 
   it('keeps them out of the database', async ({ server, model, google, database }) => {
     await sendMarkedRequests(server, model, google);
+    await server.stop();
 
     const tables = await Promise.all(
       Object.values(database.sequelize.models).map((table) => table.findAll()),

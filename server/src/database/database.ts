@@ -1,19 +1,9 @@
-import {
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  Op,
-  Sequelize,
-} from 'sequelize';
+import { DataTypes, type Model, Op, Sequelize } from 'sequelize';
 
 const DATABASE_TIMEOUT_MS = 5000;
 const USAGE_RETENTION_MS = 400 * 24 * 60 * 60 * 1000;
 
-interface Verification extends Model<
-  InferAttributes<Verification>,
-  InferCreationAttributes<Verification>
-> {
+export interface Verification {
   proofHash: string;
   subscriptionHash: string;
   isSandbox: boolean;
@@ -35,7 +25,7 @@ export function createDatabase(databaseUrl: string) {
     },
   });
 
-  const verifications = sequelize.define<Verification>('verification', {
+  const verifications = sequelize.define<Model<Verification> & Verification>('verification', {
     proofHash: { type: DataTypes.TEXT, primaryKey: true },
     subscriptionHash: DataTypes.TEXT,
     isSandbox: DataTypes.BOOLEAN,

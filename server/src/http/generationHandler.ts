@@ -1,8 +1,9 @@
 import type { RequestHandler, Response as HttpResponse } from 'express';
 import { z } from 'zod';
 import { ApiError } from '../apiError.js';
+import type { UsageRecorder } from '../database/usageRecorder.js';
 import type { Endpoint } from '../endpoints/endpoint.js';
-import type { EndpointName, ModelClient, ModelReply, TokenUsage } from '../model/modelClient.js';
+import type { ModelClient, ModelReply } from '../model/modelClient.js';
 import type { Authorizer } from '../premium/authorizer.js';
 import type { PremiumRequest } from '../schemas/entitlement.js';
 
@@ -11,7 +12,7 @@ const MAX_REPORTED_ISSUE_COUNT = 5;
 export interface GenerationServices {
   authorize: Authorizer;
   modelClient: ModelClient;
-  recordUsage: (endpoint: EndpointName, usage: TokenUsage) => void;
+  usageRecorder: UsageRecorder;
   requestTimeoutMs: number;
 }
 
@@ -57,7 +58,7 @@ function parseModelReply<Request, Reply, Response>(
 /** Validates, authorizes, makes one model call and validates its reply. */
 export function createGenerationHandler<Request extends PremiumRequest, Reply, Response>(
   endpoint: Endpoint<Request, Reply, Response>,
-  { authorize, modelClient, recordUsage, requestTimeoutMs }: GenerationServices,
+  { authorize, modelClient, usageRecorder, requestTimeoutMs }: GenerationServices,
 ): RequestHandler {
   const { name, instructions, replySchema, maxOutputTokens } = endpoint;
 
@@ -81,7 +82,7 @@ export function createGenerationHandler<Request extends PremiumRequest, Reply, R
 
     const reply = await callModel(request, signal);
     // Recorded before validation, because an invalid reply is billed too.
-    recordUsage(name, reply.usage);
+    usageRecorder.recordReply(name, reply.usage);
     httpResponse.json(parseModelReply(endpoint, reply, request));
   };
 }

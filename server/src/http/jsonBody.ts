@@ -2,7 +2,7 @@ import express, { type RequestHandler } from 'express';
 import { ApiError } from '../apiError.js';
 import { MAX_BODY_BYTES } from '../schemas/errors.js';
 
-const parseJson = express.json({ limit: MAX_BODY_BYTES, inflate: false });
+const parseJson: RequestHandler = express.json({ limit: MAX_BODY_BYTES, inflate: false });
 
 function convertParserError(error: Error): ApiError {
   return 'type' in error && error.type === 'entity.too.large'
@@ -11,7 +11,7 @@ function convertParserError(error: Error): ApiError {
 }
 
 export const parseJsonBody: RequestHandler = (request, response, next) => {
-  parseJson(request, response, (error?: unknown) => {
+  void parseJson(request, response, (error?: unknown) => {
     next(error instanceof Error ? convertParserError(error) : undefined);
   });
 };

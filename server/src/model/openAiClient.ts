@@ -1,7 +1,7 @@
 import OpenAI from 'openai';
 import { zodResponseFormat } from 'openai/helpers/zod';
 import type { ModelConfig } from '../config.js';
-import type { ModelClient } from './modelClient.js';
+import type { EndpointName, ModelClient } from './modelClient.js';
 
 /** Calls any endpoint that implements Chat Completions with JSON Schema structured output. */
 export function createOpenAiClient(config: ModelConfig): ModelClient {
@@ -14,8 +14,12 @@ export function createOpenAiClient(config: ModelConfig): ModelClient {
     logLevel: 'off',
   });
 
+  // Converting a schema costs more CPU time than the rest of building a request.
+  const responseFormats: Partial<Record<EndpointName, OpenAI.ResponseFormatJSONSchema>> = {};
+
   return {
     async generateReply({ endpoint, instructions, input, replySchema, maxOutputTokens }, signal) {
+      responseFormats[endpoint] ??= zodResponseFormat(replySchema, endpoint);
       const { choices, usage } = await client.chat.completions.create(
         {
           model: config.MODEL_NAME,
@@ -23,7 +27,7 @@ export function createOpenAiClient(config: ModelConfig): ModelClient {
             { role: 'system', content: instructions },
             { role: 'user', content: JSON.stringify(input) },
           ],
-          response_format: zodResponseFormat(replySchema, endpoint),
+          response_format: responseFormats[endpoint],
           max_completion_tokens: maxOutputTokens,
         },
         { signal },

@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import { ApiError } from '../apiError.js';
 import type { ServerConfig } from '../config.js';
 import type { Database } from '../database/database.js';
+import { createVerificationCache } from '../database/verificationCache.js';
 import type { PremiumRequest, PurchaseProof } from '../schemas/entitlement.js';
 import { getClientNetwork } from './clientNetwork.js';
 import type { PurchaseVerifier } from './purchaseVerifier.js';
@@ -27,6 +28,7 @@ export function createAuthorizer({
   database,
   verifyPurchase,
 }: AuthorizerOptions): Authorizer {
+  const verificationCache = createVerificationCache(database);
   const countVerification = createRateLimit(database, {
     name: 'verification',
     limit: config.VERIFICATIONS_PER_MINUTE,
@@ -59,8 +61,8 @@ export function createAuthorizer({
 
   async function getVerification(proof: PurchaseProof, clientAddress: string | undefined) {
     const proofHash = hashIdentifier(JSON.stringify(proof));
-    const cachedVerification = await database.verifications.findByPk(proofHash, { raw: true });
-    if (cachedVerification && cachedVerification.expiresAt > new Date()) return cachedVerification;
+    const cachedVerification = await verificationCache.findUnexpired(proofHash);
+    if (cachedVerification) return cachedVerification;
 
     // Anyone can send a proof, and checking one costs CPU time or Google API quota.
     await countVerification(hashIdentifier(getClientNetwork(clientAddress)));
@@ -71,7 +73,7 @@ export function createAuthorizer({
       isSandbox,
       expiresAt: new Date(Math.min(expiresAt.getTime(), Date.now() + VERIFICATION_TTL_MS)),
     };
-    await database.verifications.upsert(verification);
+    await verificationCache.save(verification);
     return verification;
   }
 

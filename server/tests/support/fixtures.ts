@@ -86,17 +86,17 @@ export const it = test.extend<Fixtures>({
         ...overrides,
       });
       const logLines: string[] = [];
-      const dependencies = {
-        config,
-        database: createDatabase(config.DATABASE_URL),
-        logger: createLogger('debug', { write: (line) => logLines.push(line) }),
+      const logger = createLogger('debug', { write: (line) => logLines.push(line) });
+      const adapters = {
         modelClient: createOpenAiClient(config),
         verifyPurchase: createStoreVerifier(config, {
           appleRootFingerprint: TEST_ROOT_FINGERPRINT,
           fetch: google.fetch,
         }),
       };
-      const { address, stop } = await startServer(createApp(dependencies), dependencies);
+      const { address, stop } = await startServer(config, logger, (context) =>
+        createApp(context, adapters),
+      );
       const instance = { ...createClient(`http://127.0.0.1:${address.port}`), logLines, stop };
       instances.push(instance);
       return instance;
