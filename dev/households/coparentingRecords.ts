@@ -47,7 +47,7 @@ async function insertCostsAndPayments(context: SampleContext) {
   const costs = [
     name === 'stress'
       ? { ...buildRecord(-1, STRESS_AMOUNT, STRESS_NOTE), childId: childIds[0] }
-      : { ...buildRecord(-4, 6499, 'Winter boots'), childId: childIds[1] },
+      : { ...buildRecord(-4, 3499, 'Snow pants'), childId: childIds[1] },
     { ...buildRecord(-27, 4500, 'School photos'), childId: childIds[0] },
   ];
   await insertRows(
@@ -60,7 +60,7 @@ async function insertCostsAndPayments(context: SampleContext) {
     })),
   );
   await insertRows(database, 'coparentPayment', [
-    { ...buildRecord(-9, 6000, 'Bank transfer'), direction: 'received', expenseId: null },
+    { ...buildRecord(-9, 2000, 'Bank transfer'), direction: 'received', expenseId: null },
   ]);
 }
 

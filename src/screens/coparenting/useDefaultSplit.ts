@@ -1,8 +1,8 @@
 import { useSettings } from '@/hooks/useSettings';
-import type { Coparent } from '@/lib/domain/coparenting/coparent';
+import type { CoparentProfile } from '@/lib/domain/coparenting/coparent';
 import { getRoundingUnit, type CostSplit } from '@/lib/domain/coparenting/shares';
 
-export function useDefaultSplit(coparent: Coparent): CostSplit {
+export function useDefaultSplit(coparent: CoparentProfile): CostSplit {
   const { currency, amountFractionDigits } = useSettings();
   return {
     coparentSharePercent: coparent.defaultSharePercent,

@@ -3,11 +3,19 @@ import {
   type LedgerEntry,
   type OwedBack,
 } from '@/lib/domain/coparenting/ledger';
-import { getMonthRange, type IsoDate, type IsoMonth } from '@/lib/domain/dates';
+import type { Statement } from '@/lib/domain/coparenting/statement';
+import {
+  addDays,
+  getMonthRange,
+  type DateRange,
+  type IsoDate,
+  type IsoMonth,
+} from '@/lib/domain/dates';
 
 import { sql } from '../kysely';
 import type { Database } from '../schema';
 import type { Instant } from '../schema/columnTypes';
+import { runInTransaction } from '../transaction';
 
 type LedgerRow = Omit<LedgerEntry, 'childName'> & { childId: string | null; createdAt: Instant };
 
@@ -52,4 +60,35 @@ export async function getOwedBack(database: Database, month: IsoMonth): Promise<
     ),
     laterShareAmount: await readTotal(shareTotal.where('date', '>', toDate)),
   });
+}
+
+function selectEntries(database: Database, direction: 'asc' | 'desc') {
+  return database
+    .selectFrom(LEDGER)
+    .leftJoin('person', 'person.id', 'ledger.childId')
+    .select(['ledger.id', 'kind', 'date', 'note', 'amount', 'balanceChange', 'categoryId'])
+    .select(['coparentSharePercent', 'person.name as childName'])
+    .orderBy('date', direction)
+    .orderBy('createdAt', direction)
+    .orderBy('ledger.id', direction);
+}
+
+/** Lists one page of the ledger, newest first. */
+export function listLedgerEntries(
+  database: Database,
+  { offset, limit }: { offset: number; limit: number },
+): Promise<LedgerEntry[]> {
+  return selectEntries(database, 'desc').limit(limit).offset(offset).execute();
+}
+
+export function getStatement(database: Database, range: DateRange): Promise<Statement> {
+  const { fromDate, toDate } = range;
+  return runInTransaction(database, async (transaction) => ({
+    range,
+    openingBalance: await getBalance(transaction, addDays(fromDate, -1)),
+    entries: await selectEntries(transaction, 'asc')
+      .where((builder) => builder.between('date', fromDate, toDate))
+      .execute(),
+    closingBalance: await getBalance(transaction, toDate),
+  }));
 }

@@ -1,3 +1,4 @@
+import type { PaymentDirection } from '@/lib/domain/coparenting/records';
 import type { CostSplit } from '@/lib/domain/coparenting/shares';
 import type { IsoDate } from '@/lib/domain/dates';
 
@@ -29,7 +30,7 @@ export interface CoparentingTables {
   };
   coparentPayment: {
     id: string;
-    direction: 'received' | 'sent';
+    direction: PaymentDirection;
     amount: number;
     date: IsoDate;
     note: string;

@@ -12,7 +12,7 @@ export interface ParentingSchedule {
   /** In ascending order of `startDate`. Each applies until the next one starts. */
   patterns: ParentingPattern[];
   /** Whether the children are away, for each date that overrides the pattern. */
-  swaps: Record<IsoDate, boolean>;
+  swaps: Partial<Record<IsoDate, boolean>>;
 }
 
 /** The night that begins on the evening of `date`. */
@@ -23,9 +23,16 @@ export interface Night {
   isSwapped: boolean;
 }
 
+export function findPattern(
+  patterns: ParentingPattern[],
+  date: IsoDate,
+): ParentingPattern | undefined {
+  return patterns.filter(({ startDate }) => startDate <= date).at(-1);
+}
+
 /** Returns null for a date before the first pattern. */
 export function getNight({ patterns, swaps }: ParentingSchedule, date: IsoDate): Night | null {
-  const pattern = patterns.filter(({ startDate }) => startDate <= date).at(-1);
+  const pattern = findPattern(patterns, date);
   if (!pattern) return null;
   const nightIndex = countDaysBetween(pattern.startDate, date) % CYCLE_NIGHT_COUNT;
   const isAwayInPattern = pattern.nights[nightIndex] === 'A';

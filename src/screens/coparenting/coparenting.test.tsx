@@ -1,0 +1,265 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { listAwayDates } from '@/lib/database/repositories/parentingSchedule';
+import { getBalance } from '@/lib/database/repositories/sharedLedger';
+import { buildChild, buildExpense, buildMonthBudget } from '@test/builders';
+import { buildCoparent, buildEvenSplit, buildPayment } from '@test/coparentingBuilders';
+import { renderApp } from '@test/renderApp';
+import type { RowsByTable } from '@test/sqlite';
+
+const coparent = [buildCoparent()];
+const disabledCoparent = [buildCoparent({ isEnabled: 0 })];
+const parentingPattern = [{ startDate: '2027-01-11', nights: 'HHHHHHHAAAAAAA' }];
+const shoes = buildExpense({ amount: 8000, note: 'Shoes' });
+const splitRows = { expense: [shoes], expenseSplit: [buildEvenSplit(shoes)] };
+
+function openHub(rows: RowsByTable = {}) {
+  return renderApp({ route: ['Coparenting'], rows: { coparent, ...rows } });
+}
+
+describe('setup', () => {
+  async function openSetup() {
+    const app = await renderApp({ route: ['Coparenting'] });
+    await app.press('Set up co-parenting');
+    await app.fill('Co-parent’s name', ' Sam ');
+    return app;
+  }
+
+  it('opens the ledger when no schedule is added', async () => {
+    const { press } = await openSetup();
+
+    await press('Save');
+
+    expect(await screen.findByText('No shared costs yet')).toBeOnTheScreen();
+  });
+
+  it('saves nothing while the share is out of range', async () => {
+    const { press, fill, database } = await openSetup();
+
+    await fill('Their usual share of costs', '120');
+    await press('Save');
+
+    expect(screen.getByText('Enter a whole number from 0 to 100.')).toBeOnTheScreen();
+    expect(await database.selectFrom('coparent').selectAll().execute()).toEqual([]);
+  });
+
+  it('restores the balance after being turned off and on', async () => {
+    const { press } = await openHub(splitRows);
+    await press('Co-parenting settings');
+    await press('Turn off co-parenting');
+    await press('Turn off');
+
+    await press('Turn back on');
+
+    expect(await screen.findByLabelText('Sam owes you $40.00')).toBeOnTheScreen();
+  });
+});
+
+describe('schedule', () => {
+  it('tells Home where the children are', async () => {
+    await renderApp({ rows: { coparent, parentingPattern } });
+
+    expect(await screen.findByText('Kids are with you until Monday')).toBeOnTheScreen();
+  });
+
+  it('tells Home nothing while co-parenting is off', async () => {
+    await renderApp({ rows: { coparent: disabledCoparent, parentingPattern } });
+
+    expect(screen.queryByText(/Kids are with/)).not.toBeOnTheScreen();
+  });
+
+  it('counts the nights of the month after a single swap', async () => {
+    const { press } = await openHub({ parentingPattern });
+
+    await press('Saturday, January 16, with you');
+    await press('Swap to Sam');
+
+    expect(await screen.findByText('13 nights with you')).toBeOnTheScreen();
+    expect(screen.getByText('8 nights with Sam')).toBeOnTheScreen();
+  });
+
+  it('undoes a swap', async () => {
+    const parentingSwap = [{ date: '2027-01-16', isAway: 1 as const }];
+    const { press } = await openHub({ parentingPattern, parentingSwap });
+
+    await press('Saturday, January 16, with Sam, swapped');
+    await press('Undo swap');
+
+    expect(await screen.findByLabelText('Saturday, January 16, with you')).toBeOnTheScreen();
+  });
+
+  it('swaps a range of nights', async () => {
+    const { press, fill, user } = await openHub({ parentingPattern });
+    await press('Monday, January 18, with Sam');
+    await press('Change several nights');
+
+    await user.press(within(screen.getByLabelText('Final night')).getByRole('radio'));
+    await fill('Date as YYYY-MM-DD', '2027-01-20');
+    await press('Done');
+    await press('Save swap');
+
+    expect(await screen.findByText('Kids are with you until Thursday')).toBeOnTheScreen();
+  });
+
+  it('saves a custom pattern that starts from the preset last shown', async () => {
+    const { press, database } = await openHub();
+    await press('Schedule', 'tab');
+    await press('Add a schedule');
+    await press(/^2-2-3/, 'radio');
+
+    await press(/^Custom/, 'radio');
+    await press('Monday, January 11 with Sam', 'checkbox');
+    await press('Save schedule');
+
+    expect(await listAwayDates(database, { fromDate: '2027-01-01', toDate: '2027-01-17' })).toEqual(
+      ['2027-01-11', '2027-01-13', '2027-01-14'],
+    );
+  });
+
+  it('asks before closing an edited pattern', async () => {
+    const { press } = await openHub({ parentingPattern });
+    await press(/^Change pattern/);
+    await press(/^2-2-3/, 'radio');
+
+    await press('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('shared costs', () => {
+  it('records a cost that the co-parent paid for a child', async () => {
+    const { press, fill } = await openHub({ person: [buildChild()] });
+    await press('Add a shared cost');
+    await press(/^Sam paid/);
+
+    await fill('Amount', '10.01');
+    await fill('What was it?', 'Boots');
+    await press('Mia', 'radio');
+    await press('Save cost');
+
+    expect(
+      await screen.findByLabelText('Boots · Mia, Jan 15 · Your share of $10.01, $5.00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('updates the balance when a split expense is edited', async () => {
+    const { press, fill } = await openHub(splitRows);
+    await press(/^Shoes/);
+
+    await fill('Amount', '10.01');
+    await press(/^Save/);
+
+    expect(await screen.findByLabelText('Sam owes you $5.00')).toBeOnTheScreen();
+  });
+
+  it('keeps the split of an expense that is edited while co-parenting is off', async () => {
+    const { press, fill, database } = await renderApp({
+      route: ['ExpenseEditor', { expenseId: shoes.id }],
+      rows: { coparent: disabledCoparent, ...splitRows },
+    });
+
+    await fill('Amount', '100');
+    await press(/^Save/);
+
+    expect(await getBalance(database)).toBe(5000);
+  });
+
+  it('shows on Budget what is still owed back', async () => {
+    await renderApp({
+      route: ['Tabs', { screen: 'Budget' }],
+      rows: {
+        coparent,
+        ...splitRows,
+        monthBudget: [buildMonthBudget()],
+        coparentPayment: [buildPayment({ amount: 1500 })],
+      },
+    });
+
+    expect(
+      await screen.findByLabelText('Owed back, Of Sam’s $40.00 share, $25.00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('previews the balance without counting an edited payment twice', async () => {
+    const { press, fill } = await openHub({ ...splitRows, coparentPayment: [buildPayment()] });
+    await press(/^Sam paid you/);
+
+    await fill('Amount', '15');
+
+    expect(screen.getByText('After this payment: Sam owes you $25.00')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['I paid Sam', [{ amount: 1200, categoryId: 'health', note: 'Payment to Sam' }]],
+    ['Sam paid me', []],
+  ])('logs an expense only for a sent payment: %s', async (direction, expectedExpenses) => {
+    const { press, fill, database } = await openHub();
+    await press('Record a payment');
+    await fill('Amount', '12');
+    await press('I paid Sam', 'radio');
+    await press('Log as an expense', 'switch');
+    await press('Health', 'radio');
+
+    await press(direction, 'radio');
+    await press('Save payment');
+
+    expect(await screen.findByLabelText(/owes? .* \$12\.00$/)).toBeOnTheScreen();
+    expect(await database.selectFrom('expense').selectAll().execute()).toMatchObject(
+      expectedExpenses,
+    );
+  });
+
+  describe('the expense of a sent payment', () => {
+    function openPaymentExpense() {
+      const payment = buildPayment({ direction: 'sent', amount: 8000, expenseId: shoes.id });
+      return renderApp({
+        route: ['ExpenseEditor', { expenseId: shoes.id }],
+        rows: { coparent, expense: [shoes], coparentPayment: [payment] },
+      });
+    }
+
+    it('cannot be split', async () => {
+      await openPaymentExpense();
+
+      expect(await screen.findByText('Payment to Sam')).toBeOnTheScreen();
+      expect(screen.queryByText('Split with Sam')).not.toBeOnTheScreen();
+    });
+
+    it('changes the payment when it is edited', async () => {
+      const { press, fill, database } = await openPaymentExpense();
+
+      await fill('Amount', '75');
+      await press(/^Save/);
+
+      expect(await getBalance(database)).toBe(7500);
+    });
+  });
+});
+
+describe('statement', () => {
+  it('shares the selected period', async () => {
+    const { press, services } = await openHub(splitRows);
+    await press('Statement');
+
+    await press('Last month', 'radio');
+    await press('Share CSV');
+
+    expect(services.files.sharedFiles).toMatchObject([
+      {
+        fileName: 'shared-costs-2026-12-01-to-2026-12-31.csv',
+        text: expect.not.stringContaining('Shoes'),
+      },
+    ]);
+  });
+
+  it('reports a PDF that cannot be written', async () => {
+    const { press, services } = await openHub(splitRows);
+    jest.spyOn(services.files, 'sharePdf').mockRejectedValue(new Error('ENOSPC'));
+    await press('Statement');
+
+    await press('Share PDF');
+
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+  });
+});
