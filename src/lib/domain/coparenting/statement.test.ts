@@ -86,6 +86,12 @@ it('creates no HTML element from a name or a note', () => {
   expect(listTags(html)).toEqual(listTags(formatHtml(buildStatement(), NAMES)));
 });
 
+it('drops a direction override, which would reverse the amount after a name', () => {
+  const html = formatHtml(buildStatement(), { ...NAMES, name: '\u202eSam' });
+
+  expect(html).toBe(formatHtml(buildStatement(), NAMES));
+});
+
 it('escapes an ampersand, so that a typed entity is shown as typed', () => {
   expect(formatHtml(buildStatement({ note: '&lt;3' }), NAMES)).toContain('&#38;lt;3');
 });

@@ -1,6 +1,6 @@
 import { addMonths, getMonth, getMonthRange, type DateRange, type IsoDate } from '../dates';
 import type { CoparentProfile } from './coparent';
-import { getEntryTitle, type LedgerEntry } from './ledger';
+import type { LedgerEntry } from './ledger';
 
 export interface Statement {
   range: DateRange;
@@ -13,8 +13,6 @@ export interface Statement {
 export type StatementNames = Pick<CoparentProfile, 'name' | 'ownName'>;
 
 export interface StatementLine extends LedgerEntry {
-  title: string;
-  payerName: string;
   /** The balance after this entry. */
   balance: number;
 }
@@ -24,17 +22,15 @@ export function getOwnName({ ownName }: StatementNames): string {
   return ownName || 'me';
 }
 
-export function listStatementLines(statement: Statement, names: StatementNames): StatementLine[] {
-  let balance = statement.openingBalance;
-  return statement.entries.map((entry) => {
-    const isPaidBySelf = entry.kind === 'expense' || entry.kind === 'sent';
+export function getPayerName({ kind }: LedgerEntry, names: StatementNames): string {
+  return kind === 'expense' || kind === 'sent' ? getOwnName(names) : names.name;
+}
+
+export function listStatementLines({ openingBalance, entries }: Statement): StatementLine[] {
+  let balance = openingBalance;
+  return entries.map((entry) => {
     balance += entry.balanceChange;
-    return {
-      ...entry,
-      title: getEntryTitle(entry),
-      payerName: isPaidBySelf ? getOwnName(names) : names.name,
-      balance,
-    };
+    return { ...entry, balance };
   });
 }
 

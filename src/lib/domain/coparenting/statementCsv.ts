@@ -1,7 +1,13 @@
 import { formatCsv, formatCsvAmount } from '../csv';
 import type { IsoDate } from '../dates';
-import { isPayment } from './ledger';
-import { getOwnName, listStatementLines, type Statement, type StatementNames } from './statement';
+import { getEntryTitle, isPayment } from './ledger';
+import {
+  getOwnName,
+  getPayerName,
+  listStatementLines,
+  type Statement,
+  type StatementNames,
+} from './statement';
 
 interface StatementCsvOptions {
   names: StatementNames;
@@ -33,12 +39,12 @@ export function formatStatementCsv(statement: Statement, options: StatementCsvOp
   return formatCsv([
     header,
     buildBalanceRow(statement.range.fromDate, 'Opening balance', statement.openingBalance),
-    ...listStatementLines(statement, names).map((line) => [
+    ...listStatementLines(statement).map((line) => [
       line.date,
       isPayment(line) ? 'Payment' : 'Cost',
-      line.title,
+      getEntryTitle(line),
       line.childName ?? '',
-      line.payerName,
+      getPayerName(line, names),
       formatAmount(line.amount),
       String(line.coparentSharePercent ?? ''),
       formatAmount(line.balanceChange),

@@ -1,10 +1,11 @@
 import type { DateFormatter } from '../dateFormatter';
 import type { IsoDate } from '../dates';
 import type { MoneyFormatter } from '../money/moneyFormatter';
-import { isPayment } from './ledger';
+import { getEntryTitle, isPayment } from './ledger';
 import {
   describeStatementBalance,
   getOwnName,
+  getPayerName,
   listStatementLines,
   type Statement,
   type StatementLine,
@@ -26,6 +27,7 @@ const STYLE_SHEET = `
   .balances strong { font-size: 12.5pt; }
   table { width: 100%; margin-bottom: 12pt; border-collapse: collapse; }
   tr { break-inside: avoid; }
+  tbody tr:last-child { break-before: avoid; }
   th, td { padding: 6pt 0 6pt 14pt; text-align: right; vertical-align: top; white-space: nowrap;
     font-variant-numeric: tabular-nums; }
   th { border-bottom: 1pt solid #0f282f; font-size: 8.5pt; }
@@ -33,6 +35,9 @@ const STYLE_SHEET = `
   th:first-child, td:first-child { padding-left: 0; text-align: left; }
   .details { width: 100%; text-align: left; white-space: normal; font-variant-numeric: normal; }
   .total td { font-weight: bold; }`;
+
+// Direction embeddings, overrides and isolates. Left open, one would reverse the amounts after it.
+const DIRECTION_CONTROL_PATTERN = /[\u202a-\u202e\u2066-\u2069]/g;
 
 interface StatementHtmlOptions {
   names: StatementNames;
@@ -46,13 +51,19 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function describeLine(line: StatementLine, names: StatementNames): string {
+/** `bdi` keeps a right-to-left name from reordering the sentence around it. */
+function renderUserText(text: string): string {
+  return `<bdi>${escapeHtml(text.replace(DIRECTION_CONTROL_PATTERN, ''))}</bdi>`;
+}
+
+function renderLineDetails(line: StatementLine, htmlNames: StatementNames): string {
+  const payerName = getPayerName(line, htmlNames);
   if (isPayment(line)) {
-    const recipientName = line.kind === 'sent' ? names.name : getOwnName(names);
-    return `Payment from ${line.payerName} to ${recipientName}`;
+    const recipientName = line.kind === 'sent' ? htmlNames.name : getOwnName(htmlNames);
+    return `Payment from ${payerName} to ${recipientName}`;
   }
-  const payer = `Paid by ${line.payerName}${line.childName ? ` for ${line.childName}` : ''}`;
-  return `${payer} · ${names.name}’s share is ${line.coparentSharePercent}%`;
+  const child = line.childName ? ` for ${renderUserText(line.childName)}` : '';
+  return `Paid by ${payerName}${child} · ${htmlNames.name}’s share is ${line.coparentSharePercent}%`;
 }
 
 export function formatStatementHtml(statement: Statement, options: StatementHtmlOptions): string {
@@ -60,12 +71,15 @@ export function formatStatementHtml(statement: Statement, options: StatementHtml
   const { names, today, currency, money, dates } = options;
   const renderDate = (date: IsoDate) => escapeHtml(dates.formatDate(date, 'shortWithYear'));
   const renderAmount = (amount: number) => escapeHtml(money.formatAmount(amount));
-  const coparentName = escapeHtml(names.name);
-  const ownName = escapeHtml(getOwnName(names));
+  const htmlNames = {
+    name: renderUserText(names.name),
+    ownName: names.ownName && renderUserText(names.ownName),
+  };
+  const ownName = getOwnName(htmlNames);
 
   function renderBalanceCard(label: string, balance: number) {
-    const description = describeStatementBalance(balance, names, money.formatAmount);
-    return `<div><p class="secondary">${label}</p><strong>${escapeHtml(description)}</strong></div>`;
+    const description = describeStatementBalance(balance, htmlNames, renderAmount);
+    return `<div><p class="secondary">${label}</p><strong>${description}</strong></div>`;
   }
 
   function renderBalanceRow(label: string, date: IsoDate, balance: number) {
@@ -75,8 +89,8 @@ export function formatStatementHtml(statement: Statement, options: StatementHtml
 
   function renderLine(line: StatementLine) {
     return `<tr><td>${renderDate(line.date)}</td>
-      <td class="details"><p>${escapeHtml(line.title)}</p>
-        <p class="secondary">${escapeHtml(describeLine(line, names))}</p></td>
+      <td class="details"><p>${renderUserText(getEntryTitle(line))}</p>
+        <p class="secondary">${renderLineDetails(line, htmlNames)}</p></td>
       <td>${renderAmount(line.amount)}</td>
       <td>${line.balanceChange > 0 ? '+' : ''}${renderAmount(line.balanceChange)}</td>
       <td>${renderAmount(line.balance)}</td></tr>`;
@@ -92,7 +106,7 @@ export function formatStatementHtml(statement: Statement, options: StatementHtml
 </head>
 <body>
   <h1>Shared costs statement</h1>
-  <p class="subtitle">Between <bdi>${coparentName}</bdi> and <bdi>${ownName}</bdi>,
+  <p class="subtitle">Between ${htmlNames.name} and ${ownName},
     ${renderDate(range.fromDate)} to ${renderDate(range.toDate)}</p>
   <section class="balances">
     ${renderBalanceCard('Opening balance', openingBalance)}
@@ -103,15 +117,15 @@ export function formatStatementHtml(statement: Statement, options: StatementHtml
       <th>Amount</th><th>Change</th><th>Balance</th></tr></thead>
     <tbody>
       ${renderBalanceRow('Opening balance', range.fromDate, openingBalance)}
-      ${listStatementLines(statement, names).map(renderLine).join('\n')}
+      ${listStatementLines(statement).map(renderLine).join('\n')}
       ${renderBalanceRow('Closing balance', range.toDate, closingBalance)}
     </tbody>
   </table>
-  <p class="secondary">A positive balance is owed to <bdi>${ownName}</bdi>, and a negative one to
-    <bdi>${coparentName}</bdi>. A cost changes the balance by the share of the parent who did not
+  <p class="secondary">A positive balance is owed to ${ownName}, and a negative one to
+    ${htmlNames.name}. A cost changes the balance by the share of the parent who did not
     pay it, rounded down. Amounts are in ${escapeHtml(currency)}.</p>
   <p class="secondary">Prepared with Nestkeep on ${renderDate(today)}, from records kept by
-    <bdi>${ownName}</bdi>.</p>
+    ${ownName}.</p>
 </body>
 </html>`;
 }
