@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Deletion } from '@/components/EditorScreen';
 import { useToday } from '@/hooks/useClock';
+import { useCoparent } from '@/hooks/useCoparent';
 import { useEditor } from '@/hooks/useEditor';
 import { useDateFormatter, useMoney } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
@@ -45,6 +46,7 @@ export function useExpenseEditorController(input: ExpenseEditorInput) {
   const { initialValues, savedExpense, returnsToBudget } = input;
   const navigation = useNavigation<StackScreenProps<'ExpenseEditor'>['navigation']>();
   const today = useToday();
+  const coparent = useCoparent();
   const showToast = useToast();
   const { amountFormat, formatAmount, formatAmountInput } = useMoney();
   const [addExpense] = useAddExpenseMutation();
@@ -78,7 +80,9 @@ export function useExpenseEditorController(input: ExpenseEditorInput) {
   });
 
   function logAgain() {
-    navigation.replace('ExpenseEditor', { prefill: { amount, categoryId, note, split } });
+    // The split field is hidden while co-parenting is off, so a copied split could not be removed.
+    const prefill = { amount, categoryId, note, split: coparent && split };
+    navigation.replace('ExpenseEditor', { prefill });
   }
 
   return { editor, deletion: useExpenseDeletion(savedExpense), logAgain: savedExpense && logAgain };
