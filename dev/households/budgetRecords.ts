@@ -129,11 +129,11 @@ export const insertBudgetRecords: RecordInserter = async (context) => {
     amount: name === 'stress' && month === getMonth(today) ? STRESS_AMOUNT : TYPICAL_BUDGET,
   }));
   const caps = CAPS.map((cap) => ({ ...cap, month: getMonth(today) }));
-  const expenses = listExpenses(context).map((expense) => ({
+  const expenses = listExpenses(context).map((expense, index) => ({
     ...expense,
     searchText: normalizeSearchText(expense.note),
-    // Precedes the local day in most zones, so an expense that is added later counts as the newest.
-    createdAt: `${expense.date}T00:00:00.000Z`,
+    // Precedes the local day in every zone, so an expense that is added later counts as the newest.
+    createdAt: new Date(Date.parse(addDays(expense.date, -1)) + index).toISOString(),
   }));
 
   await insertRows(database, 'monthBudget', budgets.map(addId));

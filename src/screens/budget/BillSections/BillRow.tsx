@@ -5,6 +5,7 @@ import { useDateFormatter, useMoney } from '@/hooks/useSettings';
 import type { Bill } from '@/lib/domain/budget/bills';
 
 import { CategoryTile } from '../CategoryTile';
+import { styles } from './style';
 
 interface BillRowProps {
   bill: Bill;
@@ -27,7 +28,8 @@ export function BillRow({ bill, onPress, onPay }: BillRowProps) {
         <Button
           isCompact
           variant="secondary"
-          label="Paid"
+          label="Mark paid"
+          style={styles.payButton}
           aria-label={`Mark ${bill.name} as paid`}
           onPress={onPay}
         />

@@ -39,7 +39,7 @@ function BillsContent({ bills }: { bills: Bill[] }) {
           <Text variant="caption" color="textSecondary">
             {unpaidTotal === 0
               ? 'You’re all caught up.'
-              : 'Set aside from your amount per day. Nothing is logged until you tap Paid.'}
+              : 'Set aside from your daily amount. Nothing is logged until you mark it paid.'}
           </Text>
         </Column>
       </Card>

@@ -35,7 +35,7 @@ export function CapsForm({ title, overview }: { title: string; overview: MonthOv
   return (
     <EditorScreen title={title} editor={editor} saveLabel="Save caps">
       <Text color="textSecondary" isCentered>
-        Cap the categories you want to watch. One turns red on Budget when it goes over.
+        Set a limit for any category. Budget flags it in red if you go over.
       </Text>
       {latestCaps && latestCaps.month !== month && (
         <Button

@@ -6,9 +6,11 @@ import { Column } from '@/components/Layout';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useToday } from '@/hooks/useClock';
 import { useDateFormatter, useMoney } from '@/hooks/useSettings';
 import { getCategoryTotal, type MonthOverview } from '@/lib/domain/budget/monthSummary';
 import { CATEGORY_NAMES, type CategoryId } from '@/lib/domain/categories';
+import { getMonth } from '@/lib/domain/dates';
 import { formatCount } from '@/lib/domain/text';
 import { CATEGORY_APPEARANCES } from '@/lib/theme/appearances';
 import type { StackScreenProps } from '@/navigation/rootStack';
@@ -53,15 +55,18 @@ export function CategoryExpensesScreen({
   const categoryName = CATEGORY_NAMES[categoryId];
   const monthName = useDateFormatter().formatDate(month, 'month');
   const overviewQuery = useGetMonthOverviewQuery(month);
+  // A new expense starts on today's date, so it would not appear in a past month's list.
+  const isCurrentMonth = month === getMonth(useToday());
+  const addButton = {
+    label: 'Expense',
+    'aria-label': 'Add expense',
+    onPress: () => navigation.navigate('ExpenseEditor', { prefill: { categoryId } }),
+  };
 
   return (
     <Screen
       header={<StackHeader title={categoryName} />}
-      floatingButton={{
-        label: 'Expense',
-        'aria-label': 'Add expense',
-        onPress: () => navigation.navigate('ExpenseEditor', { prefill: { categoryId } }),
-      }}
+      floatingButton={isCurrentMonth ? addButton : undefined}
     >
       <QueryView query={overviewQuery} skeleton={[110, 102, 166]}>
         {(overview) => (

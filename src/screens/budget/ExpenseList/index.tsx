@@ -61,6 +61,8 @@ export function ExpenseList({ filter, header, emptyState }: ExpenseListProps) {
         if (expenses.length === 0) return <ScrollContent>{emptyState}</ScrollContent>;
         return (
           <GroupedList
+            // A new search starts at the top.
+            key={JSON.stringify(filter)}
             groups={listGroups(expenses)}
             getItemKey={getExpenseKey}
             renderItem={renderExpense}

@@ -4,9 +4,11 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useToday } from '@/hooks/useClock';
 import { useInlineAction } from '@/hooks/useInlineAction';
 import { useDateFormatter, useMoney } from '@/hooks/useSettings';
 import type { MonthOverview } from '@/lib/domain/budget/monthSummary';
+import { getMonth } from '@/lib/domain/dates';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { useSaveMonthBudgetMutation } from '@/store/budgets';
 
@@ -17,6 +19,7 @@ export function SetBudgetCard({ overview }: { overview: MonthOverview }) {
   const navigation = useNavigation();
   const { formatAmount, formatShortAmount } = useMoney();
   const monthName = useDateFormatter().formatDate(month, 'month');
+  const isCurrentMonth = month === getMonth(useToday());
   const [saveMonthBudget] = useSaveMonthBudgetMutation();
   const reusing = useInlineAction(async (amount: number) => {
     await saveMonthBudget({ month, amount }).unwrap();
@@ -31,7 +34,7 @@ export function SetBudgetCard({ overview }: { overview: MonthOverview }) {
         </Text>
         <Text color="textSecondary" isCentered>
           {spent === 0
-            ? `See at a glance how ${monthName} is going.`
+            ? `See at a glance how ${monthName} ${isCurrentMonth ? 'is going' : 'went'}.`
             : `See how ${monthName}’s ${formatAmount(spent)} of spending measures up.`}
         </Text>
       </Column>

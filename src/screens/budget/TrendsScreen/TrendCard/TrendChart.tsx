@@ -37,13 +37,17 @@ export function TrendChart({ summaries }: { summaries: MonthSummary[] }) {
       style={styles.chart}
     >
       {summaries.map(({ month, spent, budget }) => {
-        const excess = budget === null ? 0 : Math.max(0, spent - budget);
+        const isOver = budget !== null && spent > budget;
         return (
           <View key={month} style={styles.column}>
             <View style={styles.plot}>
-              <View style={[styles.bar, { height: getHeight(spent) }]}>
-                <View style={[styles.overBudget, { height: getHeight(excess) }]} />
-              </View>
+              <View
+                style={[
+                  styles.bar,
+                  isOver ? styles.overBudget : styles.withinBudget,
+                  { height: getHeight(spent) },
+                ]}
+              />
               {budget !== null && (
                 <View style={[styles.budgetLine, styles.marker, { bottom: getHeight(budget) }]} />
               )}
@@ -54,7 +58,7 @@ export function TrendChart({ summaries }: { summaries: MonthSummary[] }) {
             {doAmountsFit && (
               <Text
                 variant="micro"
-                color={excess > 0 ? 'danger' : 'textSecondary'}
+                color={isOver ? 'danger' : 'textSecondary'}
                 allowFontScaling={false}
               >
                 {formatRoundedAmount(spent)}

@@ -16,17 +16,14 @@ export const useStyles = createStyles(({ colors }) => ({
   },
   bar: {
     width: '52%',
-    minHeight: 2,
-    overflow: 'hidden',
     borderTopLeftRadius: 6,
     borderTopRightRadius: 6,
-    backgroundColor: colors.accentFill,
   },
   withinBudget: { backgroundColor: colors.accentFill },
   overBudget: { backgroundColor: colors.danger },
   budgetLine: { height: 2, borderRadius: 1, backgroundColor: colors.textPrimary },
   marker: { position: 'absolute', width: '76%', marginBottom: -1 },
-  legend: { justifyContent: 'center', rowGap: 0 },
+  legend: { justifyContent: 'center' },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   lineSwatch: { width: 14 },
 }));

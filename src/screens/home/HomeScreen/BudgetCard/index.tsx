@@ -16,7 +16,7 @@ import { SpendingBar } from '@/screens/budget/SpendingBar';
 import { StatusBadge } from '@/screens/budget/StatusBadge';
 import { useGetMonthOverviewQuery } from '@/store/budgets';
 
-import { styles } from './style';
+import { useStyles } from './style';
 import { useAllowanceText } from './useAllowanceText';
 
 interface RemainingCardProps {
@@ -26,6 +26,7 @@ interface RemainingCardProps {
 }
 
 function RemainingCard({ month, budget, spent }: RemainingCardProps) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
   const { formatAmount } = useMoney();
@@ -66,12 +67,12 @@ function RemainingCard({ month, budget, spent }: RemainingCardProps) {
               {allowanceText}
             </Text>
           )}
-          {billsText && (
-            <Text variant="caption" color="textSecondary" style={styles.bills}>
-              {billsText}
-            </Text>
-          )}
         </Row>
+        {billsText && (
+          <Text variant="caption" color="textSecondary" style={styles.bills}>
+            {billsText}
+          </Text>
+        )}
       </Card>
     </Touchable>
   );
@@ -80,7 +81,7 @@ function RemainingCard({ month, budget, spent }: RemainingCardProps) {
 export function BudgetCard() {
   const overviewQuery = useGetMonthOverviewQuery(getMonth(useToday()));
   return (
-    <QueryView isInline query={overviewQuery} skeleton={[170]}>
+    <QueryView isInline query={overviewQuery} skeleton={[200]}>
       {(overview) =>
         overview.budget === null ? (
           <SetBudgetCard overview={overview} />

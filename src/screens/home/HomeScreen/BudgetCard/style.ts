@@ -1,10 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { createStyles, spacing } from '@/lib/theme';
 
-import { spacing } from '@/lib/theme';
-
-export const styles = StyleSheet.create({
+export const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.xs },
-  captions: { rowGap: 0, paddingTop: spacing.xs },
+  captions: { paddingTop: spacing.xs },
   caption: { flexShrink: 1 },
-  bills: { width: '100%', textAlign: 'right' },
-});
+  bills: {
+    marginTop: spacing.sm,
+    marginBottom: -spacing.xs,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

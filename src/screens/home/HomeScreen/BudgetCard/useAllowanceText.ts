@@ -17,7 +17,7 @@ export function useAllowanceText(remainingAmount: number) {
 
   const unpaidTotal = getUnpaidBillTotal(bills, getMonth(today));
   if (unpaidTotal >= remainingAmount) {
-    return { billsText: `Unpaid bills of ${formatShortAmount(unpaidTotal)} will use the rest` };
+    return { billsText: `Unpaid bills of ${formatShortAmount(unpaidTotal)} will use the rest.` };
   }
 
   const allowance = getDailyAllowance(remainingAmount - unpaidTotal, today);
@@ -25,6 +25,8 @@ export function useAllowanceText(remainingAmount: number) {
   return {
     allowanceText: `About ${(isSmall ? formatShortAmount : formatRoundedAmount)(allowance)} a day`,
     billsText:
-      unpaidTotal > 0 ? `after ${formatShortAmount(unpaidTotal)} set aside for bills` : undefined,
+      unpaidTotal > 0
+        ? `Your daily amount sets aside ${formatShortAmount(unpaidTotal)} for bills.`
+        : undefined,
   };
 }
