@@ -129,7 +129,7 @@ describe('on Home', () => {
     await renderApp({ rows: { monthBudget, bill: [daycare] } });
 
     expect(await screen.findByText('About $100 a day')).toBeOnTheScreen();
-    expect(screen.getByText('Your daily amount sets aside $200 for bills.')).toBeOnTheScreen();
+    expect(screen.getByText('$200 is set aside for bills.')).toBeOnTheScreen();
   });
 
   it('says when the unpaid bills need all that is left', async () => {

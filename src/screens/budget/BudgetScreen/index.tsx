@@ -52,7 +52,7 @@ export function BudgetScreen({ navigation, route }: TabScreenProps<'Budget'>) {
         month={month}
         onChange={(newMonth) => navigation.setParams(getBudgetParams(newMonth, today))}
       />
-      <QueryView query={overviewQuery} skeleton={[166, 204, 252]}>
+      <QueryView query={overviewQuery} skeleton={[158, 204, 252]}>
         {(overview) => (
           <ScrollContent>
             {overview.budget === null ? (

@@ -1,7 +1,5 @@
 import { createStyles } from '@/lib/theme';
 
-export const BAR_HEIGHT = 10;
-
 export const useStyles = createStyles(({ colors }) => ({
   container: { paddingVertical: 3 },
   // The side borders separate the marker from the fill that it may cross.

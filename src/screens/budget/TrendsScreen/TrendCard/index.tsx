@@ -39,7 +39,7 @@ export function TrendCard({ summaries }: { summaries: MonthSummary[] }) {
         </View>
       )}
       <TrendChart summaries={summaries} />
-      <Row aria-hidden wraps gap="md" style={styles.legend}>
+      <Row aria-hidden wraps gap="md" rowGap="none" style={styles.legend}>
         <LegendEntry label="Spent" swatch={[styles.swatch, styles.withinBudget]} />
         <LegendEntry label="Over budget" swatch={[styles.swatch, styles.overBudget]} />
         <LegendEntry label="Budget" swatch={[styles.budgetLine, styles.lineSwatch]} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { LargeAmount } from '@/components/LargeAmount';
 import { Row } from '@/components/Layout';
 import { QueryView } from '@/components/QueryView';
@@ -16,7 +17,7 @@ import { SpendingBar } from '@/screens/budget/SpendingBar';
 import { StatusBadge } from '@/screens/budget/StatusBadge';
 import { useGetMonthOverviewQuery } from '@/store/budgets';
 
-import { useStyles } from './style';
+import { styles } from './style';
 import { useAllowanceText } from './useAllowanceText';
 
 interface RemainingCardProps {
@@ -26,7 +27,6 @@ interface RemainingCardProps {
 }
 
 function RemainingCard({ month, budget, spent }: RemainingCardProps) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
   const { formatAmount } = useMoney();
@@ -58,7 +58,7 @@ function RemainingCard({ month, budget, spent }: RemainingCardProps) {
         </Row>
         <LargeAmount text={amountText} color={isOver ? 'danger' : undefined} />
         <SpendingBar progress={progress} />
-        <Row isSpread wraps style={styles.captions}>
+        <Row isSpread wraps rowGap="none" style={styles.captions}>
           <Text variant="caption" color="textSecondary" style={styles.caption}>
             {spentText}
           </Text>
@@ -69,9 +69,12 @@ function RemainingCard({ month, budget, spent }: RemainingCardProps) {
           )}
         </Row>
         {billsText && (
-          <Text variant="caption" color="textSecondary" style={styles.bills}>
-            {billsText}
-          </Text>
+          <Row gap="xs">
+            <Icon name="calendar-outline" size={14} color="textSecondary" />
+            <Text variant="caption" color="textSecondary" style={styles.caption}>
+              {billsText}
+            </Text>
+          </Row>
         )}
       </Card>
     </Touchable>
@@ -81,7 +84,7 @@ function RemainingCard({ month, budget, spent }: RemainingCardProps) {
 export function BudgetCard() {
   const overviewQuery = useGetMonthOverviewQuery(getMonth(useToday()));
   return (
-    <QueryView isInline query={overviewQuery} skeleton={[200]}>
+    <QueryView isInline query={overviewQuery} skeleton={[186]}>
       {(overview) =>
         overview.budget === null ? (
           <SetBudgetCard overview={overview} />

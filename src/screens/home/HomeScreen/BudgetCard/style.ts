@@ -1,14 +1,9 @@
-import { createStyles, spacing } from '@/lib/theme';
+import { StyleSheet } from 'react-native';
 
-export const useStyles = createStyles(({ colors }) => ({
+import { spacing } from '@/lib/theme';
+
+export const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   captions: { paddingTop: spacing.xs },
   caption: { flexShrink: 1 },
-  bills: {
-    marginTop: spacing.sm,
-    marginBottom: -spacing.xs,
-    paddingTop: 10,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+});

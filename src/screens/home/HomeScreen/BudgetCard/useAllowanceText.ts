@@ -25,8 +25,6 @@ export function useAllowanceText(remainingAmount: number) {
   return {
     allowanceText: `About ${(isSmall ? formatShortAmount : formatRoundedAmount)(allowance)} a day`,
     billsText:
-      unpaidTotal > 0
-        ? `Your daily amount sets aside ${formatShortAmount(unpaidTotal)} for bills.`
-        : undefined,
+      unpaidTotal > 0 ? `${formatShortAmount(unpaidTotal)} is set aside for bills.` : undefined,
   };
 }
