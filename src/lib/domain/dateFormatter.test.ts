@@ -13,6 +13,14 @@ it.each([
   expect(createFormatter().formatRelativeDate(date, '2027-01-15')).toBe(expectedText);
 });
 
+it.each([
+  ['2027-01-11', '2027-01-17', 'Jan 11 – Jan 17'],
+  ['2027-01-11', '2027-01-11', 'Jan 11'],
+  ['2026-12-28', '2027-01-03', 'Dec 28, 2026 – Jan 3'],
+])('describes the range from %s to %s as %s', (fromDate, toDate, expectedText) => {
+  expect(createFormatter().formatDateRange({ fromDate, toDate }, '2027-01-15')).toBe(expectedText);
+});
+
 it('orders day and month as the region does', () => {
   expect(createFormatter({ regionCode: 'GB' }).formatDate('2027-01-31', 'short')).toBe('31 Jan');
 });

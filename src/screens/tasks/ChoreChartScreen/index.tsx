@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useToday } from '@/hooks/useClock';
 import { useDateFormatter } from '@/hooks/useSettings';
-import { addDays, getWeekRange, type DateRange } from '@/lib/domain/dates';
+import { addDays, getWeekRange } from '@/lib/domain/dates';
 import type { StackScreenProps } from '@/navigation/rootStack';
 import { useGetChoreChartQuery } from '@/store/tasks';
 
@@ -21,16 +21,10 @@ const DAYS_PER_WEEK = 7;
 
 export function ChoreChartScreen({ navigation }: StackScreenProps<'ChoreChart'>) {
   const today = useToday();
-  const { formatDate } = useDateFormatter();
+  const { formatDateRange } = useDateFormatter();
   const [weekOffset, setWeekOffset] = useState(0);
   const week = getWeekRange(addDays(today, weekOffset * DAYS_PER_WEEK));
   const chartQuery = useGetChoreChartQuery({ week, today });
-
-  function formatWeek({ fromDate, toDate }: DateRange) {
-    const isCurrentYear = toDate.slice(0, 4) === today.slice(0, 4);
-    const lastDay = formatDate(toDate, isCurrentYear ? 'short' : 'shortWithYear');
-    return `${formatDate(fromDate, 'short')} – ${lastDay}`;
-  }
 
   const emptyState =
     weekOffset === 0 ? (
@@ -57,7 +51,9 @@ export function ChoreChartScreen({ navigation }: StackScreenProps<'ChoreChart'>)
       <View style={styles.weekSelector}>
         <PeriodSelector
           unit="week"
-          title={formatWeek(chartQuery.isError ? week : (chartQuery.data?.week ?? week))}
+          title={formatDateRange(
+            chartQuery.isError ? week : (chartQuery.data?.week ?? week, today),
+          )}
           isNextDisabled={weekOffset === 0}
           onStep={(direction) => setWeekOffset(weekOffset + direction)}
         />
