@@ -25,6 +25,10 @@
         outline: none;
         scrollbar-width: none;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-web ignores thumbColor on a switch that is on. */
       [style*='rgb(0, 150, 136)'] {
         background-color: #fff !important;

@@ -4,6 +4,7 @@ import { radius, spacing } from '@/lib/theme';
 
 export const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -8,6 +8,9 @@ import type { ColorName } from '@/lib/theme';
 
 import { styles } from './style';
 
+// A 200-character note would otherwise fill the screen. The row's editor shows all of it.
+const MAX_TITLE_LINE_COUNT = 4;
+
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   titleColor?: ColorName;
@@ -42,7 +45,7 @@ export function ListRow({
       {leading}
       <View style={styles.textAndValue}>
         <View style={styles.text}>
-          <Text variant="rowTitle" color={titleColor}>
+          <Text variant="rowTitle" color={titleColor} numberOfLines={MAX_TITLE_LINE_COUNT}>
             {title}
           </Text>
           {subtitle ? (
