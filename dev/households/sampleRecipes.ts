@@ -139,5 +139,5 @@ export const STRESS_RECIPE: RecipeContent = {
   steps: Array.from({ length: 12 }, () =>
     'Spread a thin layer of sauce right to the edges, then cover it with pasta. '.repeat(3).trim(),
   ),
-  tags: ['Special occasions and birthdays', 'Freezer', 'Make ahead', 'Vegetarian', 'Sunday'],
+  tags: ['Special occasions and holidays', 'Freezer', 'Make ahead', 'Sunday'],
 };

@@ -87,6 +87,10 @@ defineScenes('recipes', {
     ...GENERATOR,
     prepare: generateUntil('Couldn’t generate, try again', { serverFault: 'serverError' }),
   },
+  'generator-malformed': {
+    ...GENERATOR,
+    prepare: generateUntil('Couldn’t generate, try again', { serverFault: 'malformed' }),
+  },
   'generator-offline': {
     ...GENERATOR,
     prepare: generateUntil('Needs a connection', { isOnline: false }),

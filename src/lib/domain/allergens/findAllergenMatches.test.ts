@@ -61,6 +61,7 @@ it.each([
   ['coeliac', 'spaghetti'],
   ['cœliac disease', 'rye bread'],
   ['gluten-free', 'spaghetti'],
+  ['dairyfree', 'butter'],
   ['nut allergy', 'peanuts | walnuts'],
   ['seafood', 'cod | prawns | mussels'],
   ['shell fish', 'lobster | clams'],

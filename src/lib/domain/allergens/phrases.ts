@@ -15,6 +15,7 @@ export function normalizeFoodText(text: string): string {
   const words = normalizeSearchText(text.replace(/\n/g, ','))
     .replace(/œ/g, 'oe')
     .replace(/\bgf\b/g, 'gluten free')
+    .replace(/\Bfree\b/g, ' free')
     .replace(IGNORED_CHARACTERS, '')
     .replace(CLAUSE_PUNCTUATION, ' , ')
     .replace(/\//g, ' or ')

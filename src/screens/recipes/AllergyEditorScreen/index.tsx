@@ -25,7 +25,7 @@ function AllergyForm({ savedAllergies }: { savedAllergies: string[] }) {
         label="What does your family avoid?"
         options={COMMON_ALLERGIES}
         otherLabel="Other allergies"
-        otherPlaceholder="Kiwi, strawberries"
+        otherPlaceholder="For example, kiwi"
         hint="Separate them with commas."
       />
       <Banner

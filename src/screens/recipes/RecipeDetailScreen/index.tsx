@@ -38,7 +38,7 @@ export function RecipeDetailScreen({ navigation, route }: StackScreenProps<'Reci
         onPress={() => setIsConfirmingDeletion(true)}
       />
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label="Edit recipe"
         onPress={() => navigation.navigate('RecipeEditor', { recipe })}
       />

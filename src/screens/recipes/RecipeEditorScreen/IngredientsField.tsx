@@ -10,23 +10,29 @@ import { Column } from '@/components/Layout';
 import { IngredientRow, type RecipeControl } from './IngredientRow';
 import type { IngredientList } from './useRecipeEditorController';
 
-const EXAMPLE_LINES = '1 1/2 cups rice\n200g chicken\n2 onions';
+const EXAMPLE_LINES = 'For example:\n1 1/2 cups rice\n2 onions';
 
 export function IngredientsField(props: IngredientList & { control: RecipeControl }) {
   const { control, rowIds, addPendingLines, removeRow } = props;
   const [expandedRowId, setExpandedRowId] = useState<string | null>(null);
   const { value: pendingLines, onChange } = useController({ control, name: 'pendingLines' }).field;
   const listError = useFormState({ control, name: 'ingredients' }).errors.ingredients;
-  const errorMessage = listError?.root?.message ?? listError?.message;
+  const hasRows = rowIds.length > 0;
+  const hasPendingLines = pendingLines.trim() !== '';
+  // The error for an empty list no longer applies once a line is typed.
+  const errorMessage =
+    !hasRows && hasPendingLines ? undefined : (listError?.root ?? listError)?.message;
 
   return (
     <Column gap="sm">
       <Field
         label="Ingredients"
-        hint="Type or paste them, one per line."
+        hint={
+          hasRows ? 'One per line. Tap a row to correct it.' : 'Type or paste them, one per line.'
+        }
         errorMessage={errorMessage}
       >
-        {rowIds.length > 0 && (
+        {hasRows && (
           <ListCard>
             {rowIds.map((rowId, index) => (
               <IngredientRow
@@ -42,7 +48,7 @@ export function IngredientsField(props: IngredientList & { control: RecipeContro
         )}
         <Input
           aria-label="Add ingredients"
-          placeholder={rowIds.length > 0 ? 'Add more ingredients' : EXAMPLE_LINES}
+          placeholder={hasRows ? 'Add more ingredients' : EXAMPLE_LINES}
           value={pendingLines}
           onChangeText={onChange}
           isInvalid={errorMessage !== undefined}
@@ -50,7 +56,7 @@ export function IngredientsField(props: IngredientList & { control: RecipeContro
           multiline
         />
       </Field>
-      {pendingLines.trim() !== '' && (
+      {hasPendingLines && (
         <Button
           isCompact
           variant="secondary"

@@ -72,8 +72,8 @@ function GeneratorForm({ savedPreferences }: { savedPreferences: RecipePreferenc
           label="Diet"
           options={COMMON_DIETS}
           otherLabel="Other preferences"
-          otherPlaceholder="No mushrooms, not spicy"
-          hint="These are sent with your request, so leave out names."
+          otherPlaceholder="For example, not spicy"
+          hint="Add allergies above instead, so they get checked."
         />
       </ScrollContent>
       <AiConsentSheet prompt={request.consentPrompt} />

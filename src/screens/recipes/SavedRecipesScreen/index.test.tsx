@@ -160,6 +160,24 @@ describe('editor', () => {
     expect(await screen.findByText('Add at least one ingredient.')).toBeOnTheScreen();
   });
 
+  it('clears the missing-ingredient error once one is added', async () => {
+    const { press, fill } = await openNewRecipe('');
+    await press('Save');
+
+    await fill('Add ingredients', 'salt');
+    await press('Add to the list');
+
+    expect(screen.queryByText('Add at least one ingredient.')).toBeNull();
+  });
+
+  it('rejects more than 60 ingredients', async () => {
+    const { press } = await openNewRecipe('salt\n'.repeat(61));
+
+    await press('Save');
+
+    expect(await screen.findByText(/60 ingredients or fewer/)).toBeOnTheScreen();
+  });
+
   it('shows the error of a pasted line in its row', async () => {
     const { press } = await openNewRecipe(`2 ${'carrot '.repeat(20)}`);
 

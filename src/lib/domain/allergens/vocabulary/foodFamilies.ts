@@ -1,8 +1,9 @@
 import type { Allergen } from '../allergen';
 
 const TOMATO_FOODS = `
-  tomato*, passata, marinara, ketchup, catsup, salsa, pico de gallo, pomodoro, arrabbiata, bolognese,
-  ragu, pizza, pasta sauce, spaghetti sauce, barbecue sauce, bbq sauce, baked bean, enchilada sauce`;
+  tomato*, passata, marinara, ketchup, catsup, salsa, pico de gallo, pomodoro, arrabbiata,
+  bolognese, ragu, pizza, pasta sauce, spaghetti sauce, barbecue sauce, bbq sauce, baked bean,
+  enchilada sauce`;
 
 const CAPSICUM_FOODS = `
   pepper, capsicum, chili, chilli, chile, paprika, pimenton, pimento, cayenne, jalapeno, serrano,
@@ -12,12 +13,13 @@ const CAPSICUM_FOODS = `
 const PEPPERCORNS = 'black pepper, white pepper, salt and pepper';
 
 const PORK_FOODS = `
-  pork, bacon, ham, gammon, lard, lardon, pancetta, guanciale, prosciutto, speck, salami, pepperoni,
-  chorizo, sausage, mortadella, andouille, kielbasa, bratwurst, hot dog, spare rib, gelatin*`;
+  pork, bacon, ham, gammon, lard, lardon, pancetta, guanciale, prosciutto, speck, salami,
+  pepperoni, chorizo, sausage, mortadella, andouille, kielbasa, bratwurst, hot dog, spare rib,
+  gelatin*`;
 
 const BEEF_FOODS = `
-  beef, veal, steak, brisket, sirloin, chuck, oxtail, short rib, pastrami, mince, hamburger, burger,
-  meatball, suet, tallow, gelatin*`;
+  beef, veal, steak, brisket, sirloin, chuck, oxtail, short rib, pastrami, mince, hamburger,
+  burger, meatball, suet, tallow, gelatin*`;
 
 const POULTRY_FOODS = 'chicken, turkey, duck, goose, hen, quail, poussin, capon, schmaltz';
 const ONION_FOODS = 'onion, shallot, scallion, leek, chive, mirepoix, soffritto, sofrito';
@@ -29,8 +31,9 @@ const FAMILIES: Allergen[] = [
   {
     names: 'corn, maize',
     foods: `
-      corn*, sweetcorn, popcorn, polenta, grits, hominy, masa, tortilla, taco shell, tostada, nacho,
-      tamale, arepa, dextrose, maltodextrin, baking powder, powdered sugar, confectioners sugar`,
+      corn*, sweetcorn, popcorn, polenta, grits, hominy, masa, tortilla, taco shell, tostada,
+      nacho, tamale, arepa, dextrose, maltodextrin, baking powder, powdered sugar,
+      confectioners sugar`,
     falsePositives: 'cornichon, corned beef, cornish',
   },
   { names: 'oat', foods: 'oat*, porridge, granola, muesli, flapjack' },
@@ -40,8 +43,8 @@ const FAMILIES: Allergen[] = [
   {
     names: 'legume, pulse',
     foods: `
-      *bean, pea, chickpea, garbanzo, lentil, dal, dhal, daal, cannellini, fava, haricot, mangetout,
-      edamame, tofu, tempeh, carob, fenugreek, ${CHICKPEA_FOODS}`,
+      *bean, pea, chickpea, garbanzo, lentil, dal, dhal, daal, cannellini, fava, haricot,
+      mangetout, edamame, tofu, tempeh, carob, fenugreek, ${CHICKPEA_FOODS}`,
   },
   { names: 'chickpea, chick pea, garbanzo', foods: CHICKPEA_FOODS },
   { names: 'lentil', foods: 'dal, dhal, daal, masoor, papadum, poppadom' },
@@ -63,14 +66,15 @@ const FAMILIES: Allergen[] = [
   {
     names: 'mushroom, fungus, fungi',
     foods: `
-      shiitake, porcini, cremini, crimini, portobello, portabella, chanterelle, morel, enoki, maitake,
-      cep, truffle, duxelles, quorn`,
+      shiitake, porcini, cremini, crimini, portobello, portabella, chanterelle, morel, enoki,
+      maitake, cep, truffle, duxelles, quorn`,
   },
   {
     names: 'citrus',
     foods: `
-      lemon*, lime*, orange*, grapefruit, mandarin, tangerine, clementine, satsuma, kumquat, pomelo,
-      yuzu, bergamot, citron, marmalade, mixed peel, ponzu, cointreau, triple sec, grand marnier`,
+      lemon*, lime*, orange*, grapefruit, mandarin, tangerine, clementine, satsuma, kumquat,
+      pomelo, yuzu, bergamot, citron, marmalade, mixed peel, ponzu, cointreau, triple sec,
+      grand marnier`,
   },
   { names: 'berry', foods: '*berry, *currant, acai' },
   ...['strawberry', 'raspberry', 'blueberry', 'blackberry'].map((names) => ({

@@ -8,9 +8,9 @@ export const SOY: Allergen = {
   foods: `
     ${SOY_SAUCES}, ${PROCESSED_PROTEINS}, soy*, tofu*, bean curd, aburaage, tempeh, tamari,
     liquid amino, lecithin, tvp, vegetable protein, fermented black bean, chinese black bean,
-    salted black bean, crisco, douchi, chili crisp,
-    margarine, shortening, chocolate, protein powder, worcestershire, vegan butter, vegan cheese,
-    vegenaise, vegan mayo, vegan mayonnaise, impossible, plant based meat`,
+    salted black bean, crisco, douchi, chili crisp, margarine, shortening, chocolate,
+    protein powder, worcestershire, vegan butter, vegan cheese, vegenaise, vegan mayo,
+    vegan mayonnaise, impossible, plant based meat`,
   freeFromLabels: 'soy free, soya free',
 };
 
@@ -19,11 +19,12 @@ export const SESAME: Allergen = {
   sources: 'sesame*, sesamum, benne, gingelly, til, ajonjoli, tahini, tahina, tehina',
   foods: `
     hummus, houmous, hommus, humous, baba ghanoush, baba ganoush, baba ghanouj, moutabal, mutabal,
-    halva, halvah, halwa, zaatar, za atar, zatar, dukkah, dukka, gomasio, gomashio, goma, furikake,
-    togarashi, shichimi, everything bagel, everything seasoning, bagel seasoning, falafel, simit,
-    pasteli, burger bun, hamburger bun, seeded bun, seeded bread, seeded roll, multigrain bread,
-    mixed seed, seed mix, hoisin, teriyaki, stir fry sauce, ssamjang, bulgogi, dan dan, chili crisp,
-    chili oil, chilli oil, goddess dressing, pipian, rayu, gingili, mole, sushi`,
+    halva, halvah, halwa, zaatar, za atar, zatar, dukkah, dukka, gomasio, gomashio, goma,
+    furikake, togarashi, shichimi, everything bagel, everything seasoning, bagel seasoning,
+    falafel, simit, pasteli, burger bun, hamburger bun, seeded bun, seeded bread, seeded roll,
+    multigrain bread, mixed seed, seed mix, hoisin, teriyaki, stir fry sauce, ssamjang, bulgogi,
+    dan dan, chili crisp, chili oil, chilli oil, goddess dressing, pipian, rayu, gingili, mole,
+    sushi`,
   freeFromLabels: 'sesame free',
 };
 
@@ -32,9 +33,9 @@ export const MUSTARD: Allergen = {
   sources: 'mustard*, moutarde, mostarda, senf, sarson, karashi',
   foods: `
     ${MAYONNAISE_SAUCES}, dijon*, grey poupon, colmans, vinaigrette, french dressing, piccalilli,
-    chow chow, pickle, relish, gherkin, cornichon, pickling spice, 
-    panch phoron, sambar, barbecue sauce, bbq sauce, wasabi, deviled, devilled, old bay, hot dog,
-    sausage, mizuna, curry, vindaloo, madras, vadouvan, rai, kasundi, ravigote, sauce diable`,
+    chow chow, pickle, relish, gherkin, cornichon, pickling spice, panch phoron, sambar,
+    barbecue sauce, bbq sauce, wasabi, deviled, devilled, old bay, hot dog, sausage, mizuna,
+    curry, vindaloo, madras, vadouvan, rai, kasundi, ravigote, sauce diable`,
   freeFromLabels: 'mustard free',
   falsePositives: 'curry leaf',
 };
@@ -46,8 +47,8 @@ export const CELERY: Allergen = {
     mirepoix, soffritto, sofrito, holy trinity, stock, broth, bouillon, consomme, gravy, soup,
     bouquet garni, old bay, cajun seasoning, creole seasoning, seasoned salt, poultry seasoning,
     stuffing, waldorf, bloody mary, v 8, vegetable juice, giardiniera, marmite, bolognese, lovage,
-    demi glace, glace de viande, ragu, oxo, bisto, knorr, vegeta, herbamare, clamato, creole spice,
-    cajun spice`,
+    demi glace, glace de viande, ragu, oxo, bisto, knorr, vegeta, herbamare, clamato,
+    creole spice, cajun spice`,
   freeFromLabels: 'celery free',
 };
 
@@ -60,20 +61,21 @@ export const LUPIN: Allergen = {
 export const SULFITES: Allergen = {
   names: 'sulfite, sulphite, sulfate, sulphate, sulfur, sulphur, so 2',
   sources: `
-    *sulfite, *sulphite, sulfur dioxide, sulphur dioxide, e 220, e 221, e 222, e 223, e 224, e 226,
-    e 227, e 228`,
+    *sulfite, *sulphite, sulfur dioxide, sulphur dioxide, e 220, e 221, e 222, e 223, e 224,
+    e 226, e 227, e 228`,
   foods: `
-    wine, sherry, port, marsala, madeira, vermouth, champagne, prosecco, cava, sauternes, vin santo,
-    chardonnay, sauvignon, riesling, pinot, merlot, cabernet, chianti, burgundy, zinfandel, shaoxing,
-    cider, beer, ale, lager, balsamic, vinegar, vinaigrette, dijon, dried fruit, dried apricot,
-    dried apple, dried fig, dried mango, dried peach, dried pear, dried pineapple, dried cranberry,
-    dried cherry, dried tomato, sundried tomato, raisin, sultana, currant, prune, mixed peel,
-    candied, glace, maraschino, mincemeat, desiccated coconut, shredded coconut, coconut flake,
-    flaked coconut, bottled lemon juice, bottled lime juice, grape juice, cordial, molasses,
-    sauerkraut, pickle*, relish, gherkin, cornichon, caper, pepperoncini, horseradish, instant potato,
-    potato flake, verjus, verjuice, lillet, dubonnet, byrrh, cocchi, noilly, amontillado, oloroso, fino,
-    moscato, muscat, muscadet, cremant, barolo, beaujolais, bordeaux, chablis, rioja, shiraz, syrah,
-    malbec, vouvray, valpolicella, gewurztraminer, albarino, banyuls, retsina, sangria, dry white,
+    wine, sherry, port, marsala, madeira, vermouth, champagne, prosecco, cava, sauternes,
+    vin santo, chardonnay, sauvignon, riesling, pinot, merlot, cabernet, chianti, burgundy,
+    zinfandel, shaoxing, cider, beer, ale, lager, balsamic, vinegar, vinaigrette, dijon,
+    dried fruit, dried apricot, dried apple, dried fig, dried mango, dried peach, dried pear,
+    dried pineapple, dried cranberry, dried cherry, dried tomato, sundried tomato, raisin,
+    sultana, currant, prune, mixed peel, candied, glace, maraschino, mincemeat,
+    desiccated coconut, shredded coconut, coconut flake, flaked coconut, bottled lemon juice,
+    bottled lime juice, grape juice, cordial, molasses, sauerkraut, pickle*, relish, gherkin,
+    cornichon, caper, pepperoncini, horseradish, instant potato, potato flake, verjus, verjuice,
+    lillet, dubonnet, byrrh, cocchi, noilly, amontillado, oloroso, fino, moscato, muscat,
+    muscadet, cremant, barolo, beaujolais, bordeaux, chablis, rioja, shiraz, syrah, malbec,
+    vouvray, valpolicella, gewurztraminer, albarino, banyuls, retsina, sangria, dry white,
     dry red, sausage, shrimp, prawn`,
   freeFromLabels: 'sulfite free, sulphite free, unsulfured, unsulphured',
   falsePositives: 'ginger ale',

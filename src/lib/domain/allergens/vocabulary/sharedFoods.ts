@@ -1,12 +1,13 @@
 /** Foods that are usually made with wheat flour, milk or butter, and egg. */
 export const BAKED_GOODS = `
-  *cake*, cookie, biscuit, biscotti, cantucci, brownie, blondie, muffin, scone, waffle, crepe, blini,
-  blintz, doughnut, donut, beignet, churro, fritter, croissant, brioche, danish, pastry, choux,
-  eclair, profiterole, madeleine, ladyfinger, lady finger, savoiardi, sponge, genoise, gateau, torte,
-  tart, tartlet, strudel, baklava, cannoli, panettone, pandoro, stollen, babka, kugel, gingerbread,
-  gingersnap, snickerdoodle, wafer, pizzelle, tuile, tiramisu, trifle, clafoutis, cobbler, quiche,
-  souffle, popover, yorkshire pudding, batter, french toast, cornbread, banana bread, pie, bun, naan,
-  hush puppy, pain au chocolat, baking mix, bisquick, gougere, frangipane, financier`;
+  *cake*, cookie, biscuit, biscotti, cantucci, brownie, blondie, muffin, scone, waffle, crepe,
+  blini, blintz, doughnut, donut, beignet, churro, fritter, croissant, brioche, danish, pastry,
+  choux, eclair, profiterole, madeleine, ladyfinger, lady finger, savoiardi, sponge, genoise,
+  gateau, torte, tart, tartlet, strudel, baklava, cannoli, panettone, pandoro, stollen, babka,
+  kugel, gingerbread, gingersnap, snickerdoodle, wafer, pizzelle, tuile, tiramisu, trifle,
+  clafoutis, cobbler, quiche, souffle, popover, yorkshire pudding, batter, french toast,
+  cornbread, banana bread, pie, bun, naan, hush puppy, pain au chocolat, baking mix, bisquick,
+  gougere, frangipane, financier`;
 
 export const BAKED_GOODS_FALSE_POSITIVES = `
   rice cake, tart apple, tart cherry, tart green apple, pie spice, pie pumpkin, cake yeast`;
@@ -21,11 +22,12 @@ export const BREADED_FOODS = `
   katsu, goujon, stuffing, arancini`;
 
 export const SOY_SAUCES = `
-  soy sauce, soya sauce, shoyu, teriyaki, hoisin, ponzu, kecap, ketjap, oyster sauce, stir fry sauce,
-  bean paste, gochujang, doenjang, doubanjiang, ssamjang, miso, yakisoba, yakitori,
-  tonkatsu, eel sauce, unagi sauce, char siu, bulgogi, maggi, dumpling sauce, xo sauce, tsuyu,
-  mentsuyu, general tso, kung pao, szechuan sauce, sweet and sour sauce, dark soy, light soy,
-  bean sauce, kochujang, denjang, toban djan, tuong, chunjang, tianmianjiang, golden mountain`;
+  soy sauce, soya sauce, shoyu, teriyaki, hoisin, ponzu, kecap, ketjap, oyster sauce,
+  stir fry sauce, bean paste, gochujang, doenjang, doubanjiang, ssamjang, miso, yakisoba,
+  yakitori, tonkatsu, eel sauce, unagi sauce, char siu, bulgogi, maggi, dumpling sauce, xo sauce,
+  tsuyu, mentsuyu, general tso, kung pao, szechuan sauce, sweet and sour sauce, dark soy,
+  light soy, bean sauce, kochujang, denjang, toban djan, tuong, chunjang, tianmianjiang,
+  golden mountain`;
 
 export const MAYONNAISE_SAUCES = `
   mayo, mayonnaise, aioli, alioli, allioli, remoulade, tartar sauce, tartare sauce, salad cream,
@@ -35,9 +37,9 @@ export const MAYONNAISE_SAUCES = `
 /** Meat substitutes and processed meats, which commonly contain wheat or soy. */
 export const PROCESSED_PROTEINS = `
   sausage, chipolata, hot dog, frankfurter, veggie burger, vegan burger, vegetarian burger,
-  veggie mince, vegan mince, meat substitute, meatless, mock duck, tofurky, surimi, imitation crab,
-  crab stick, seafood stick, bouillon, stock cube, gravy, bratwurst, bockwurst, weisswurst, banger,
-  oxo, bisto, knorr`;
+  veggie mince, vegan mince, meat substitute, meatless, mock duck, tofurky, surimi,
+  imitation crab, crab stick, seafood stick, bouillon, stock cube, gravy, bratwurst, bockwurst,
+  weisswurst, banger, oxo, bisto, knorr`;
 
 export const MIXED_SEAFOOD = `
   frutti di mare, fruits de mer, bouillabaisse, cioppino, paella, gumbo, chowder, ceviche, sushi,

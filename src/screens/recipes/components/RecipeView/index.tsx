@@ -24,17 +24,19 @@ export const RECIPE_SKELETON = [84, 280, 200];
 function RecipeHeading({ title, prepMinutes, servings, tags }: RecipeContent) {
   const styles = useStyles();
   return (
-    <Column style={styles.heading}>
+    <Column gap="sm" style={styles.heading}>
       <Text role="heading" variant="title">
         {title}
       </Text>
       <Row wraps>
         {prepMinutes > 0 && <Badge icon="time" label={formatPrepTime(prepMinutes)} />}
         <Badge icon="people" label={formatCount(servings, 'serving')} />
-        {tags.map((tag, index) => (
-          <Badge key={index} label={tag} color="textSecondary" />
-        ))}
       </Row>
+      {tags.length > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {tags.join(' · ')}
+        </Text>
+      )}
     </Column>
   );
 }
