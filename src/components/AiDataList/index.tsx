@@ -14,7 +14,7 @@ const FEATURES = [
   {
     ...PREMIUM_FEATURE_APPEARANCES.prices,
     title: 'Grocery prices',
-    details: 'Items, quantities and your currency. Your nearest city too, if location is on.',
+    details: 'Items, quantities, currency and, if location is on, your nearest city.',
   },
   {
     ...PREMIUM_FEATURE_APPEARANCES.insights,

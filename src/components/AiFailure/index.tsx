@@ -18,7 +18,7 @@ const FAILURES: Record<AiErrorCode | 'storageFull', Failure> = {
   generationFailed: {
     tone: 'danger',
     title: 'Couldn’t generate, try again',
-    message: 'We didn’t get a usable answer this time.',
+    message: 'No usable answer came back.',
   },
   invalidRequest: {
     tone: 'danger',

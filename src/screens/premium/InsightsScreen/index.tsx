@@ -40,7 +40,7 @@ export function InsightsScreen({ navigation, route }: StackScreenProps<'Insights
         <EmptyState
           icon="receipt-outline"
           title="No expenses yet"
-          message={`Tips need some ${monthName} spending to look at.`}
+          message={`Once ${monthName} has some spending, come back here for tips.`}
         />
       );
     }
