@@ -16,6 +16,15 @@ import { createFakeNotifications } from './notifications.fake';
 import type { OptionsStore } from './options';
 import { TextDatePicker } from './TextDatePicker';
 
+/** TypeScript's ES2022 library and some browsers lack `getWeekInfo`. */
+type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?(): { firstDay: number } };
+
+function getFirstWeekday(languageTag: string): number {
+  const locale: LocaleWithWeekInfo = new Intl.Locale(languageTag);
+  // `firstDay` runs from 1 (Monday) to 7 (Sunday).
+  return (locale.getWeekInfo?.().firstDay ?? 1) % 7;
+}
+
 function createBrowserStandIns(options: OptionsStore): Partial<Services> {
   return {
     notifications: createFakeNotifications(options),
@@ -24,9 +33,13 @@ function createBrowserStandIns(options: OptionsStore): Partial<Services> {
     DatePicker: TextDatePicker,
     getLocale() {
       const locale = DEVICE_ADAPTERS.getLocale();
-      // A browser does not report the region's currency.
+      // A browser does not report the region's currency or first weekday.
       const country = Object.entries(countries).find(([code]) => code === locale.regionCode)?.[1];
-      return { ...locale, currencyCode: country?.currency[0] ?? null };
+      return {
+        ...locale,
+        currencyCode: country?.currency[0] ?? null,
+        firstWeekday: getFirstWeekday(locale.languageTag),
+      };
     },
   };
 }
