@@ -75,6 +75,7 @@ describe('a Google outage', () => {
     Object.assign(google.faults, faults);
 
     expectError(await server.postProof(google.addPurchase()), 503, 'storeUnavailable');
+    expect(google.getAccessTokenRequestCount()).toBe(1);
     expect(google.requestedTokens.length).toBeLessThanOrEqual(1);
   });
 

@@ -22,10 +22,12 @@ export function buildLineItem(expiresInMs: number, productId = 'nestkeep_premium
 export async function startGoogleMock() {
   const purchaseByToken = new Map<string, object>();
   const requestedTokens: string[] = [];
+  let accessTokenRequestCount = 0;
   const faults: { tokenStatus?: number; apiStatus?: number; isUnresponsive?: boolean } = {};
 
   const app = express();
   app.post('/token', express.urlencoded(), async (request, response) => {
+    accessTokenRequestCount++;
     const { assertion } = request.body as { assertion: string };
     const { payload } = await jwtVerify(assertion, publicKey);
     const hasScope = payload.scope === 'https://www.googleapis.com/auth/androidpublisher';
@@ -56,6 +58,7 @@ export async function startGoogleMock() {
     fetch: fetchFromMock,
     faults,
     requestedTokens,
+    getAccessTokenRequestCount: () => accessTokenRequestCount,
     close,
     /** Registers an active subscription and returns its proof. */
     addPurchase(fields: object = {}, purchaseToken = `purchase.token-${purchaseByToken.size}`) {
