@@ -39,7 +39,7 @@ async function createAiSession(context: StoreContext, signal: AbortSignal) {
   };
 }
 
-interface AiContext extends StoreContext {
+export interface AiContext extends StoreContext {
   /** Adds the install id, the entitlement, the abort signal and, for prices, the region. */
   ai: Awaited<ReturnType<typeof createAiSession>>;
 }
