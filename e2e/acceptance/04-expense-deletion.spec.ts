@@ -9,12 +9,12 @@ test('a deleted expense disappears and the totals recompute', async ({ app }) =>
   await addExpense(app, { amount: '30', category: 'Groceries' });
   await app.press(/^Groceries,/);
 
-  await app.press('Groceries, $500.00');
+  await app.press('Groceries, Today, $500.00');
   await app.press('Delete expense');
   await app.press('Delete');
 
-  await expect(app.getControl('Groceries, $30.00')).toBeVisible();
-  await expect(app.getControl('Groceries, $500.00')).toBeHidden();
+  await expect(app.getControl('Groceries, Today, $30.00')).toBeVisible();
+  await expect(app.getControl('Groceries, Today, $500.00')).toBeHidden();
   await app.press('Back');
   await expect(getFigure(app, 'Spent')).toContainText('$30.00');
   await expect(getFigure(app, 'Remaining')).toContainText('$1,970.00');

@@ -1,7 +1,7 @@
 import type { CategoryTotal, MonthOverview, MonthSummary } from '@/lib/domain/budget/monthSummary';
-import { getMonthRange, type IsoMonth } from '@/lib/domain/dates';
+import type { IsoMonth } from '@/lib/domain/dates';
 
-import { sql } from '../kysely';
+import { CompiledQuery } from '../kysely';
 import type { Database, Tables } from '../schema';
 
 import { findLatestCaps } from './categoryCaps';
@@ -32,15 +32,20 @@ async function findLatestBudget(database: Database): Promise<number | null> {
   return row?.amount ?? null;
 }
 
+// One statement, because each is a round trip to native code. The budget is the uncategorized row.
+const MONTH_SUMMARY_SQL = `
+  SELECT categoryId, sum(amount) AS amount, count(*) AS expenseCount
+  FROM expense WHERE date BETWEEN ? AND ? GROUP BY categoryId
+  UNION ALL
+  SELECT NULL, amount, 0 FROM monthBudget WHERE month = ?
+  ORDER BY amount DESC, categoryId`;
+
 export async function getMonthSummary(database: Database, month: IsoMonth): Promise<MonthSummary> {
-  const { fromDate, toDate } = getMonthRange(month);
-  // One statement, because each is a round trip to native code. The budget is the uncategorized row.
-  const { rows } = await sql<CategoryTotal | { categoryId: null; amount: number }>`
-    SELECT categoryId, sum(amount) AS amount, count(*) AS expenseCount
-    FROM expense WHERE date BETWEEN ${fromDate} AND ${toDate} GROUP BY categoryId
-    UNION ALL
-    SELECT NULL, amount, 0 FROM monthBudget WHERE month = ${month}
-    ORDER BY amount DESC, categoryId`.execute(database);
+  // Dates compare as text, so day 31 also bounds a shorter month.
+  const query = CompiledQuery.raw(MONTH_SUMMARY_SQL, [`${month}-01`, `${month}-31`, month]);
+  const { rows } = await database.executeQuery<
+    CategoryTotal | { categoryId: null; amount: number }
+  >(query);
 
   const categoryTotals = rows.filter((row) => row.categoryId !== null);
   return {

@@ -27,7 +27,7 @@ function BudgetForm({ title, summary }: { title: string; summary: MonthSummary }
     message: 'Your expenses stay, and you can set a new budget any time.',
     choices: [{ label: 'Remove', deleteRecord: () => deleteMonthBudget(month).unwrap() }],
   };
-  const spentHint = spent > 0 ? ` You’ve logged ${formatAmount(spent)} so far.` : '';
+  const spentHint = spent > 0 ? `\nYou’ve logged ${formatAmount(spent)} so far.` : '';
 
   return (
     <EditorScreen

@@ -68,7 +68,7 @@ export function CategoryExpensesScreen({
       header={<StackHeader title={categoryName} />}
       floatingButton={isCurrentMonth ? addButton : undefined}
     >
-      <QueryView query={overviewQuery} skeleton={[110, 102, 166]}>
+      <QueryView query={overviewQuery} skeleton={[110, 314]}>
         {(overview) => (
           <ExpenseList
             filter={{ month, categoryId }}

@@ -22,7 +22,7 @@ interface ExpenseListProps {
 
 const getExpenseKey = (expense: Expense) => expense.id;
 
-/** The body of a `Screen`: the matching expenses by day, loaded a page at a time. */
+/** The body of a `Screen`: the matching expenses, newest first, loaded a page at a time. */
 export function ExpenseList({ filter, header, emptyState }: ExpenseListProps) {
   const navigation = useNavigation();
   const today = useToday();
@@ -30,13 +30,16 @@ export function ExpenseList({ filter, header, emptyState }: ExpenseListProps) {
   const { formatRelativeDate } = useDateFormatter();
   const expensesQuery = useListExpensesInfiniteQuery(filter);
   const { hasNextPage, fetchNextPage } = expensesQuery;
+  // One category seldom has two expenses in a day.
+  const isGroupedByDay = filter.categoryId === undefined;
 
-  function renderExpense({ id, amount, categoryId, note }: Expense) {
+  function renderExpense({ id, amount, categoryId, date, note }: Expense) {
     const categoryName = CATEGORY_NAMES[categoryId];
+    const categorySubtitle = note ? categoryName : null;
     return (
       <ListRow
         title={note || categoryName}
-        subtitle={note && !filter.categoryId ? categoryName : null}
+        subtitle={isGroupedByDay ? categorySubtitle : formatRelativeDate(date, today)}
         value={formatAmount(amount)}
         leading={<CategoryTile categoryId={categoryId} />}
         onPress={() => navigation.navigate('ExpenseEditor', { expenseId: id })}
@@ -45,6 +48,7 @@ export function ExpenseList({ filter, header, emptyState }: ExpenseListProps) {
   }
 
   function listGroups(expenses: Expense[]) {
+    if (!isGroupedByDay) return [{ key: 'all', items: expenses }];
     return groupExpensesByDay(expenses).map((day, index, days) => {
       // The last day may continue on the next page.
       const isComplete = !hasNextPage || index < days.length - 1;
