@@ -29,6 +29,15 @@ defineScenes('groceries', {
   error: { route, databaseFault: 'failedReads' },
   builder: { subscription: 'yearly', route: ['GroceryBuilder'] },
   'builder-no-recipes': { household: 'empty', subscription: 'yearly', route: ['GroceryBuilder'] },
+  'builder-invalid': {
+    subscription: 'yearly',
+    route: ['GroceryBuilder'],
+    async prepare(app) {
+      await app.press(/^Last day/);
+      await app.fill('Date as YYYY-MM-DD', '2027-01-10');
+      await app.press('Done');
+    },
+  },
   rebuild: {
     ...premium,
     async prepare(app) {
@@ -46,6 +55,23 @@ defineScenes('groceries', {
       await app.press('Not now');
       await app.press(/^rice/, 'checkbox');
       await app.page.mouse.wheel(0, 5000);
+    },
+  },
+  'list-outdated': {
+    ...premium,
+    async prepare(app) {
+      await buildPricedList(app);
+      await app.navigate(['MealEditor', { date: '2027-01-15', slot: 'dinner' }]);
+      await app.press('Increase servings');
+      await app.press('Save meal');
+      await app.getText(/^Your meals changed/).waitFor();
+    },
+  },
+  'list-delete': {
+    ...premium,
+    async prepare(app) {
+      await buildPricedList(app);
+      await app.press('Delete list');
     },
   },
   'list-empty': { ...premium, household: 'empty', prepare: buildGroceryList },

@@ -51,6 +51,12 @@ async function addItem({ press, fill }: App, valuesByLabel: Record<string, strin
   await press('Save item');
 }
 
+async function chooseLastDay({ press, fill }: App, date: string) {
+  await press(/^Last day/);
+  await fill('Date as YYYY-MM-DD', date);
+  await press('Done');
+}
+
 const findItem = (name: string | RegExp) => screen.findByRole('checkbox', { name });
 
 describe('building', () => {
@@ -63,6 +69,26 @@ describe('building', () => {
     expect(await findItem('rice 500 g')).toBeOnTheScreen();
     expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
     expect(app.server.requests).toEqual([]);
+  });
+
+  it('uses only the meals of the chosen days', async () => {
+    const app = await openGroceryList();
+    await app.press('Build a list');
+
+    await chooseLastDay(app, '2027-01-15');
+    await app.press('Build list');
+
+    expect(await findItem(/^rice 200 g/)).toBeOnTheScreen();
+  });
+
+  it('rejects a last day before the first', async () => {
+    const app = await openGroceryList();
+    await app.press('Build a list');
+
+    await chooseLastDay(app, '2027-01-14');
+    await app.press('Build list');
+
+    expect(await screen.findByText('Choose a last day on or after the first.')).toBeOnTheScreen();
   });
 
   it('names the quick-logged meals that were left out', async () => {
@@ -191,6 +217,22 @@ describe('prices', () => {
 
     expect(await findItem('rice 500 g')).toBeChecked();
     expect(screen.getByText('Estimating prices')).toBeOnTheScreen();
+  });
+
+  it('splits a list above the server’s limit into several requests', async () => {
+    const ingredients = Array.from({ length: 151 }, (_, index) => ({
+      name: `rice ${index}`,
+      qty: 1,
+      unit: 'g',
+    }));
+    const { press, database, server } = await openGroceryList();
+    await database.updateTable('recipe').set('ingredients', JSON.stringify(ingredients)).execute();
+
+    await press('Build a list');
+    await press('Build list');
+
+    expect(await screen.findByText('$377.50')).toBeOnTheScreen();
+    expect(server.requests).toHaveLength(2);
   });
 
   it('sends nothing when consent is declined', async () => {

@@ -8,6 +8,7 @@ import {
   buildGroceryList,
   deleteGroceryItem,
   getGroceryList,
+  getGroceryPlan,
   saveGroceryItem,
   savePriceEstimates,
 } from './groceries';
@@ -49,6 +50,18 @@ it('builds from the meals in the range alone', async () => {
   const { database } = await createPendingEstimate();
 
   expect((await getGroceryList(database))?.items[0]).toMatchObject({ name: 'rice', qty: 200 });
+});
+
+it('reports a recipe without ingredients as omitted', async () => {
+  const recipe = buildRecipe({ title: 'Takeout', ingredients: '[]' });
+  const database = await createTestDatabase({
+    recipe: [recipe],
+    mealEntry: [buildMealEntry({ recipeId: recipe.id })],
+  });
+
+  const plan = await getGroceryPlan(database, { fromDate: TEST_TODAY, toDate: TEST_TODAY });
+
+  expect(plan.omittedTitles).toEqual(['Takeout']);
 });
 
 it('discards manual items when it starts fresh', async () => {

@@ -35,14 +35,16 @@ export async function getGroceryPlan(database: Database, range: DateRange) {
   const meals = await listMeals(database, range);
   const recipeIds = [...new Set(meals.flatMap(({ recipeId }) => recipeId ?? []))];
   const recipes = await Promise.all(recipeIds.map((recipeId) => getRecipe(database, recipeId)));
+  const findRecipe = (recipeId: string | null) =>
+    recipes.find((recipe) => recipe?.id === recipeId && recipe.ingredients.length > 0);
   const plannedRecipes = meals.flatMap(({ recipeId, servings }) => {
-    const recipe = recipes.find((candidate) => candidate?.id === recipeId);
+    const recipe = findRecipe(recipeId);
     return recipe ? [{ recipe, servings: servings ?? recipe.servings }] : [];
   });
   return {
     lines: planGroceries(plannedRecipes),
     recipeMealCount: plannedRecipes.length,
-    omittedTitles: listDistinctTitles(meals.filter(({ recipeId }) => recipeId === null)),
+    omittedTitles: listDistinctTitles(meals.filter(({ recipeId }) => !findRecipe(recipeId))),
   };
 }
 

@@ -8,7 +8,7 @@ import type { AmountFormat } from '../money/parseAmount';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../text';
 import { MAX_ITEM_NAME_LENGTH } from './planGroceries';
 
-const MAX_UNIT_LENGTH = 20;
+const MAX_UNIT_LENGTH = 30;
 const MAX_RANGE_DAY_COUNT = 31;
 
 const rangeSchema = z

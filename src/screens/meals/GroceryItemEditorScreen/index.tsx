@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AmountField } from '@/components/AmountField';
 import { EditorScreen } from '@/components/EditorScreen';
@@ -8,9 +8,6 @@ import type { StackScreenProps } from '@/navigation/rootStack';
 
 import { styles } from './style';
 import { useGroceryItemEditorController } from './useGroceryItemEditorController';
-
-// A fraction needs a slash and a space, which the decimal pads lack.
-const QUANTITY_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 export function GroceryItemEditorScreen({ route }: StackScreenProps<'GroceryItemEditor'>) {
   const item = route.params?.item;
@@ -39,7 +36,7 @@ export function GroceryItemEditorScreen({ route }: StackScreenProps<'GroceryItem
             name="qty"
             label="Quantity"
             placeholder="Optional"
-            keyboardType={QUANTITY_KEYBOARD}
+            keyboardType="numbers-and-punctuation"
             autoCorrect={false}
           />
         </View>

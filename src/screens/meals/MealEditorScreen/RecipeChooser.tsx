@@ -29,7 +29,7 @@ export function RecipeChooser({ onChoose }: { onChoose: (recipe: Recipe) => void
             action={{
               label: 'Write a recipe',
               variant: 'secondary',
-              onPress: () => navigation.navigate('SavedRecipes'),
+              onPress: () => navigation.navigate('RecipeEditor'),
             }}
           />
         ) : (

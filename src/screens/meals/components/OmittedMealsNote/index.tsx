@@ -1,9 +1,7 @@
 import { Banner } from '@/components/Banner';
 
-/** Names the quick-logged meals, which have no ingredients to add to a grocery list. */
+/** Names the meals that add nothing to a grocery list, such as quick-logged ones. */
 export function OmittedMealsNote({ titles }: { titles: string[] }) {
   if (titles.length === 0) return null;
-  return (
-    <Banner tone="info" title="Left out: meals without a recipe" message={titles.join(', ')} />
-  );
+  return <Banner tone="info" title="Left out: no ingredients to add" message={titles.join(', ')} />;
 }
