@@ -55,6 +55,7 @@ defineScenes('groceries', {
       await app.press('Not now');
       await app.press(/^rice/, 'checkbox');
       await app.page.mouse.wheel(0, 5000);
+      await app.getText(/^Leftovers, /).scrollIntoViewIfNeeded();
     },
   },
   'list-outdated': {

@@ -51,5 +51,6 @@ defineScenes('meals', {
   'plan-recipe-stress': {
     household: 'stress',
     route: ['PlanRecipe', { recipeId: 'stressRecipe' }],
+    prepare: (app) => app.press(/^Saturday, January 16/),
   },
 });

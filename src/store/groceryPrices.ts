@@ -1,7 +1,7 @@
 import { getGroceryList, savePriceEstimates } from '@/lib/database/repositories/groceries';
 import { getCurrencyFractionDigits } from '@/lib/domain/money/currencies';
 
-import { createAiQueryFn, type AiContext } from './aiQueryFn';
+import { createAiQueryFn } from './aiQueryFn';
 import { api } from './api';
 import { loadSettings } from './settings';
 
@@ -9,7 +9,7 @@ import { loadSettings } from './settings';
 const ITEMS_PER_REQUEST = 150;
 
 /** Prices every item without an entered price, so that one label describes all the estimates. */
-async function estimateGroceryPrices(context: AiContext): Promise<void> {
+const estimateGroceryPrices = createAiQueryFn(async (context) => {
   const { ai, database } = context;
   const list = await getGroceryList(database);
   if (!list) return;
@@ -29,12 +29,12 @@ async function estimateGroceryPrices(context: AiContext): Promise<void> {
       estimates: items.map((item, index) => ({ item, price: prices[index]?.estPrice ?? null })),
     });
   }
-}
+});
 
 const groceryPricesApi = api.injectEndpoints({
   endpoints: (build) => ({
     estimateGroceryPrices: build.mutation({
-      queryFn: createAiQueryFn(estimateGroceryPrices),
+      queryFn: estimateGroceryPrices,
       // The request also updates the stored region.
       invalidatesTags: ['GroceryList', 'Settings'],
     }),

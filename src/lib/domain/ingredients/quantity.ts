@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { normalizeDigits } from '../money/normalizeDigits';
 
-export const MAX_QUANTITY = 100_000;
+const MAX_QUANTITY = 100_000;
 
 const FRACTION_CHARACTER_PATTERN = /[¼-¾⅐-⅞]/g;
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;

@@ -32,7 +32,7 @@ const unitsBySpelling = new Map(
 );
 
 /** A unit and its size in the smallest unit of its family. */
-export interface UnitSize {
+interface UnitSize {
   unit: string;
   size: number;
 }

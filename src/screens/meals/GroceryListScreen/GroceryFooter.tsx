@@ -8,13 +8,12 @@ import { useMoney } from '@/hooks/useSettings';
 import { summarizePrices, type GroceryList } from '@/lib/domain/groceries/groceryList';
 import { formatCount } from '@/lib/domain/text';
 
-import { useStyles } from './style';
+import { styles } from './style';
 
 // No amount: the budget needs what was paid, not the estimate.
 const EXPENSE_PREFILL = { categoryId: 'groceries', note: 'Grocery shopping' } as const;
 
 export function GroceryFooter({ list }: { list: GroceryList }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { formatAmount } = useMoney();
   const { total, unpricedCount } = summarizePrices(list.items);

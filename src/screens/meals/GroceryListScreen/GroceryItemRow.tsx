@@ -12,12 +12,11 @@ import { formatIngredient, formatMeasure } from '@/lib/domain/ingredients/ingred
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { useSetGroceryItemCheckedMutation } from '@/store/groceries';
 
-import { useStyles } from './style';
+import { styles } from './style';
 
 const NO_BREAK_SPACE = '\u00a0';
 
 export function GroceryItemRow({ item }: { item: GroceryItem }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { formatAmount } = useMoney();
   const [setItemChecked] = useSetGroceryItemCheckedMutation();

@@ -2,17 +2,17 @@ import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconButton } from '@/components/IconButton';
+import { useToday } from '@/hooks/useClock';
 import { useInlineAction } from '@/hooks/useInlineAction';
 import { useServices } from '@/hooks/useServices';
+import { useDateFormatter } from '@/hooks/useSettings';
 import { formatGroceryText, type GroceryList } from '@/lib/domain/groceries/groceryList';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { useDeleteGroceryListMutation } from '@/store/groceries';
 
-import { useRangeText } from './useRangeText';
-
 export function ListActions({ list }: { list: GroceryList }) {
   const { files } = useServices();
-  const rangeText = useRangeText(list);
+  const rangeText = useDateFormatter().formatDateRange(list, useToday());
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [deleteGroceryList] = useDeleteGroceryListMutation();
   const sharing = useInlineAction(() =>

@@ -6,12 +6,13 @@ import { ListCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Column } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
+import { useToday } from '@/hooks/useClock';
 import { useIsPremium, useOpenPremiumScreen } from '@/hooks/usePremium';
+import { useDateFormatter } from '@/hooks/useSettings';
 import { summarizePrices, type GroceryList } from '@/lib/domain/groceries/groceryList';
 import { palette } from '@/lib/theme/appearances';
 
 import type { PriceRequest } from './usePriceRequest';
-import { useRangeText } from './useRangeText';
 
 interface ListSummaryProps {
   list: GroceryList;
@@ -23,7 +24,7 @@ export function ListSummary({ list, hasPlanChanged, priceRequest }: ListSummaryP
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const openPremiumScreen = useOpenPremiumScreen();
-  const rangeText = useRangeText(list);
+  const rangeText = useDateFormatter().formatDateRange(list, useToday());
   const { isRunning, errorCode } = priceRequest;
   const offersEstimate = !isRunning && summarizePrices(list.items).unpricedCount > 0;
   const estimatePrices = () => (isPremium ? priceRequest.start() : navigation.navigate('Paywall'));

@@ -1,6 +1,8 @@
-import { createStyles, spacing } from '@/lib/theme';
+import { StyleSheet } from 'react-native';
 
-export const useStyles = createStyles(({ colors }) => ({
+import { spacing } from '@/lib/theme';
+
+export const styles = StyleSheet.create({
   itemRow: { paddingRight: spacing.xs },
   itemToggle: {
     flex: 1,
@@ -14,16 +16,7 @@ export const useStyles = createStyles(({ colors }) => ({
   itemContent: { flex: 1 },
   itemName: { flexGrow: 1, flexShrink: 1, flexBasis: '65%' },
   checkedName: { textDecorationLine: 'line-through' },
-  // Extends over the footer's padding, so that the border spans the screen.
-  total: {
-    marginTop: -spacing.md,
-    marginHorizontal: -spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-    paddingHorizontal: spacing.lg + spacing.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+  total: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
   totalLabel: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   footerButton: { flexGrow: 1 },
-}));
+});

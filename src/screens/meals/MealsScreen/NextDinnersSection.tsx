@@ -1,19 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-
+import { AddDinnerRow } from '@/components/AddDinnerRow';
 import { ListCard } from '@/components/Card';
-import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
 import { MealRow } from '@/components/MealRow';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
 import { useToday } from '@/hooks/useClock';
 import { useDateFormatter } from '@/hooks/useSettings';
 import { countDaysBetween, type IsoDate } from '@/lib/domain/dates';
-import { MEAL_SLOT_APPEARANCES } from '@/lib/theme/appearances';
 import { useListNextDinnersQuery } from '@/store/meals';
 
 export function NextDinnersSection() {
-  const navigation = useNavigation();
   const today = useToday();
   const { formatDate, formatRelativeDate } = useDateFormatter();
   const dinnersQuery = useListNextDinnersQuery(today);
@@ -33,15 +28,7 @@ export function NextDinnersSection() {
             {dinners.map((dinner) => (
               <MealRow key={dinner.id} meal={dinner} caption={formatDay(dinner.date)} />
             ))}
-            {dinners.length === 0 && (
-              <ListRow
-                title="Plan tonight’s dinner"
-                subtitle="Or tap any day to plan ahead"
-                leading={<IconTile {...MEAL_SLOT_APPEARANCES.dinner} />}
-                hasChevron
-                onPress={() => navigation.navigate('MealEditor', { date: today, slot: 'dinner' })}
-              />
-            )}
+            {dinners.length === 0 && <AddDinnerRow />}
           </ListCard>
         )}
       </QueryView>

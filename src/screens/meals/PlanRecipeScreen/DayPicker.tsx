@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { FieldMessage } from '@/components/Field';
 import { Icon } from '@/components/Icon';
 import { MonthCalendar, type DayDecoration } from '@/components/MonthCalendar';
 import { Section } from '@/components/Section';
@@ -41,13 +40,21 @@ export function DayPicker({ slot, value, onChange }: DayPickerProps) {
 
   return (
     <Section title={formatDate(value, 'long')}>
-      <FieldMessage hint={selectedMeal && `Already planned: ${selectedMeal.title}`} />
       <MonthCalendar
         month={month}
         onChangeMonth={setMonth}
         getDayDecoration={getDayDecoration}
         onPressDay={onChange}
-        legend={<SlotLegend slot={slot} label={`${MEAL_SLOT_NAMES[slot]} already planned`} />}
+        legend={
+          <SlotLegend
+            slot={slot}
+            label={
+              selectedMeal
+                ? `Replaces ${selectedMeal.title}`
+                : `${MEAL_SLOT_NAMES[slot]} already planned`
+            }
+          />
+        }
       />
     </Section>
   );
