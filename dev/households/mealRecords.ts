@@ -1,4 +1,5 @@
 import { insertRows } from '@/lib/database/insertRows';
+import { buildGroceryList, saveGroceryItem } from '@/lib/database/repositories/groceries';
 import type { Tables } from '@/lib/database/schema';
 import { addDays } from '@/lib/domain/dates';
 import { MEAL_SLOTS, type MealSlot } from '@/lib/domain/mealSlots';
@@ -74,6 +75,14 @@ function buildDayRows(context: SampleContext, dayOffset: number, day: SampleDay)
   });
 }
 
+async function insertStressGroceryList({ database, today, createId }: SampleContext) {
+  const range = { fromDate: today, toDate: today };
+  const createdAt = `${today}T00:00:00.000Z`;
+  await buildGroceryList(database, { range, startsFresh: true, createdAt }, createId);
+  const item = { name: 'saffron', qty: 2.5, unit: 'kg', enteredPrice: 999_999_999 };
+  await saveGroceryItem(database, { ...item, id: createId() });
+}
+
 export const insertMealRecords: RecordInserter = async (context) => {
   const rows = UPCOMING_DAYS.flatMap((day, dayOffset) =>
     buildDayRows(context, dayOffset, context.name === 'stress' && dayOffset < 2 ? STRESS_DAY : day),
@@ -88,4 +97,5 @@ export const insertMealRecords: RecordInserter = async (context) => {
     }
   }
   await insertRows(context.database, 'mealEntry', rows.slice(0, TEN_YEARS_MEAL_COUNT));
+  if (context.name === 'stress') await insertStressGroceryList(context);
 };

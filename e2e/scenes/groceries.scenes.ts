@@ -56,6 +56,7 @@ defineScenes('groceries', {
       await app.press(/^rice/, 'checkbox');
       await app.page.mouse.wheel(0, 5000);
       await app.getText(/^Leftovers, /).scrollIntoViewIfNeeded();
+      await app.page.mouse.wheel(0, 5000);
     },
   },
   'list-outdated': {
@@ -76,16 +77,7 @@ defineScenes('groceries', {
     },
   },
   'list-empty': { ...premium, household: 'empty', prepare: buildGroceryList },
-  'list-stress': {
-    ...premium,
-    household: 'stress',
-    async prepare(app) {
-      await buildPricedList(app);
-      await app.press(/^Edit finely grated/);
-      await app.fill('Price', '9,999,999.99');
-      await app.press('Save item');
-    },
-  },
+  'list-stress': { ...premium, household: 'stress' },
   'list-lapsed': {
     ...premium,
     async prepare(app) {
