@@ -47,6 +47,19 @@ test('setup with a schedule tells Home where the children are', async ({ app, pa
   await expect(app.getText('Kids are with you until Wednesday')).toBeVisible();
 });
 
+test('a swapped night is marked on the meals calendar', async ({ app }) => {
+  await app.open({ household: 'coparenting' });
+  await app.press(/^Kids are with you until Monday/);
+
+  await app.press('Saturday, January 16, with you');
+  await app.press('Swap to Sam');
+  await expect(app.getText('14 nights with Sam')).toBeVisible();
+  await app.press('Back');
+  await app.press('Meals', 'tab');
+
+  await expect(app.getControl(/^Saturday, January 16, .*kids with Sam$/)).toBeVisible();
+});
+
 test('splitting an expense gives the odd cent to the payer', async ({ app }) => {
   await openSetup(app);
   await app.press('Save');

@@ -1,10 +1,10 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { listAwayDates } from '@/lib/database/repositories/parentingSchedule';
 import { getBalance } from '@/lib/database/repositories/sharedLedger';
-import { buildChild, buildExpense, buildMonthBudget } from '@test/builders';
+import { buildChild, buildExpense, buildMonthBudget, buildTask } from '@test/builders';
 import { buildCoparent, buildEvenSplit, buildPayment } from '@test/coparentingBuilders';
-import { renderApp } from '@test/renderApp';
+import { flushUpdates, renderApp } from '@test/renderApp';
 import type { RowsByTable } from '@test/sqlite';
 
 const coparent = [buildCoparent()];
@@ -78,6 +78,27 @@ describe('schedule', () => {
     expect(screen.getByText('8 nights with Sam')).toBeOnTheScreen();
   });
 
+  it('cancels the reminder of a child’s chore on a night that is swapped away', async () => {
+    const mia = buildChild();
+    const chore = buildTask({
+      assigneeId: mia.id,
+      repeat: 'daily',
+      dueTime: '17:00',
+      reminderMinutes: 0,
+    });
+    const { press, services } = await renderApp({
+      route: ['Coparenting'],
+      notificationPermission: 'granted',
+      rows: { coparent, parentingPattern, person: [mia], task: [chore] },
+    });
+
+    await press('Saturday, January 16, with you');
+    await press('Swap to Sam');
+
+    const reminders = services.notifications.listScheduled().slice(0, 3);
+    expect(reminders.map(({ triggerAt }) => triggerAt.getDate())).toEqual([15, 17, 25]);
+  });
+
   it('undoes a swap', async () => {
     const parentingSwap = [{ date: '2027-01-16', isAway: 1 as const }];
     const { press } = await openHub({ parentingPattern, parentingSwap });
@@ -141,6 +162,28 @@ describe('shared costs', () => {
     expect(
       await screen.findByLabelText('Boots · Mia, Jan 15 · Your share of $10.01, $5.00'),
     ).toBeOnTheScreen();
+  });
+
+  it('loads older entries at the end of the list', async () => {
+    const recentPayments = Array.from({ length: 50 }, () => buildPayment());
+    const oldPayment = buildPayment({ date: '2025-06-01' });
+    await openHub({ coparentPayment: [...recentPayments, oldPayment] });
+    expect(screen.queryByText('June 2025')).not.toBeOnTheScreen();
+
+    fireEvent(await screen.findByLabelText('You owe Sam $510.00'), 'endReached');
+    await flushUpdates();
+
+    expect(await screen.findByText('June 2025')).toBeOnTheScreen();
+  });
+
+  it('removes a split expense from the balance when it is deleted', async () => {
+    const { press } = await openHub(splitRows);
+    await press(/^Shoes/);
+
+    await press('Delete expense');
+    await press('Delete');
+
+    expect(await screen.findByLabelText('You’re even')).toBeOnTheScreen();
   });
 
   it('updates the balance when a split expense is edited', async () => {
