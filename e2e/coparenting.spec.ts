@@ -94,7 +94,7 @@ test('a statement lists the shared entries as CSV and as a page', async ({ app, 
   await app.press('Save');
   await addSplitExpense(app, '80', note);
   await recordPayment(app, '15');
-  await app.press('Statement');
+  await app.press(/^Statement/);
 
   const csv = await readSharedFile(app, 'Share CSV');
   const statementPage = await context.newPage();

@@ -92,6 +92,6 @@ defineScenes('coparenting', {
       await app.press('Save payment');
     },
   },
-  statement: { ...LEDGER, prepare: pressInOrder('Statement') },
-  'statement-stress': { ...STRESS_LEDGER, prepare: pressInOrder('Statement') },
+  statement: { ...LEDGER, prepare: pressInOrder(/^Statement/) },
+  'statement-stress': { ...STRESS_LEDGER, prepare: pressInOrder(/^Statement/) },
 });

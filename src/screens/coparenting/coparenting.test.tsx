@@ -137,6 +137,16 @@ describe('schedule', () => {
     );
   });
 
+  it('previews a new pattern after the nights that precede it', async () => {
+    const { press } = await openHub({ parentingPattern });
+    await press(/^Change pattern/);
+
+    await press('2-2-3', 'radio');
+
+    expect(screen.getByRole('img', { name: 'Wednesday, January 13, with you' })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'Wednesday, January 27, with Sam' })).toBeOnTheScreen();
+  });
+
   it('asks before closing an edited pattern', async () => {
     const { press } = await openHub({ parentingPattern });
     await press(/^Change pattern/);
@@ -160,7 +170,7 @@ describe('shared costs', () => {
     await press('Save cost');
 
     expect(
-      await screen.findByLabelText('Boots · Mia, Jan 15 · Your share of $10.01, $5.00'),
+      await screen.findByLabelText('Boots · Mia, Jan 15 · Your share of $10.01, -$5.00'),
     ).toBeOnTheScreen();
   });
 
@@ -283,7 +293,7 @@ describe('shared costs', () => {
 describe('statement', () => {
   it('shares the selected period', async () => {
     const { press, services } = await openHub(splitRows);
-    await press('Statement');
+    await press(/^Statement/);
 
     await press('Last month', 'radio');
     await press('Share CSV');
@@ -299,7 +309,7 @@ describe('statement', () => {
   it('reports a PDF that cannot be written', async () => {
     const { press, services } = await openHub(splitRows);
     jest.spyOn(services.files, 'sharePdf').mockRejectedValue(new Error('ENOSPC'));
-    await press('Statement');
+    await press(/^Statement/);
 
     await press('Share PDF');
 

@@ -53,6 +53,13 @@ export function getPaymentBalanceChange(direction: PaymentDirection, amount: num
   return direction === 'sent' ? amount : -amount;
 }
 
+export function formatBalanceChange(
+  change: number,
+  formatAmount: (amount: number) => string,
+): string {
+  return `${change > 0 ? '+' : ''}${formatAmount(change)}`;
+}
+
 export function describeDebtor(balance: number, coparentName: string): string {
   if (balance === 0) return 'You’re even';
   return balance > 0 ? `${coparentName} owes you` : `You owe ${coparentName}`;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { addDays, getWeekday, getWeekRange, type IsoDate } from '../dates';
 import { getFirstOccurrenceOnOrAfter } from '../recurrence';
-import { CYCLE_NIGHT_COUNT, type ParentingPattern } from './schedule';
+import { CYCLE_NIGHT_COUNT, type ParentingPattern, type ParentingSchedule } from './schedule';
 
 const FRIDAY = 5;
 const DAYS_PER_WEEK = 7;
@@ -100,6 +100,17 @@ export function createPatternDraft(patterns: ParentingPattern[], today: IsoDate)
     today,
   );
   return toPatternDraft({ ...latestPattern, startDate });
+}
+
+/** Returns `schedule` as it will be once `pattern` is saved. */
+export function applyPattern(
+  schedule: ParentingSchedule,
+  pattern: ParentingPattern,
+): ParentingSchedule {
+  const earlierPatterns = schedule.patterns.filter(
+    ({ startDate }) => startDate < pattern.startDate,
+  );
+  return { ...schedule, patterns: [...earlierPatterns, pattern] };
 }
 
 export function listCycleNights({ startDate, nights }: ParentingPattern) {

@@ -1,7 +1,7 @@
 import type { DateFormatter } from '../dateFormatter';
 import type { IsoDate } from '../dates';
 import type { MoneyFormatter } from '../money/moneyFormatter';
-import { getEntryTitle, isPayment } from './ledger';
+import { formatBalanceChange, getEntryTitle, isPayment } from './ledger';
 import {
   describeStatementBalance,
   getOwnName,
@@ -92,7 +92,7 @@ export function formatStatementHtml(statement: Statement, options: StatementHtml
       <td class="details"><p>${renderUserText(getEntryTitle(line))}</p>
         <p class="secondary">${renderLineDetails(line, htmlNames)}</p></td>
       <td>${renderAmount(line.amount)}</td>
-      <td>${line.balanceChange > 0 ? '+' : ''}${renderAmount(line.balanceChange)}</td>
+      <td>${formatBalanceChange(line.balanceChange, renderAmount)}</td>
       <td>${renderAmount(line.balance)}</td></tr>`;
   }
 

@@ -1,7 +1,11 @@
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { useDateFormatter, useMoney } from '@/hooks/useSettings';
-import { getEntryTitle, type LedgerEntry } from '@/lib/domain/coparenting/ledger';
+import {
+  formatBalanceChange,
+  getEntryTitle,
+  type LedgerEntry,
+} from '@/lib/domain/coparenting/ledger';
 import { CATEGORY_APPEARANCES, palette, type Appearance } from '@/lib/theme/appearances';
 
 interface LedgerRowProps {
@@ -44,7 +48,7 @@ function describeEntry(
   }
 }
 
-/** The amount on the right is the entry's effect on the balance. */
+/** The amount is the change in what the co-parent owes, signed as on a statement. */
 export function LedgerRow({ entry, coparentName, onPress }: LedgerRowProps) {
   const { formatAmount } = useMoney();
   const { formatDate } = useDateFormatter();
@@ -54,7 +58,8 @@ export function LedgerRow({ entry, coparentName, onPress }: LedgerRowProps) {
     <ListRow
       title={title}
       subtitle={[formatDate(entry.date, 'short'), detail].filter(Boolean).join(' · ')}
-      value={formatAmount(Math.abs(entry.balanceChange))}
+      value={formatBalanceChange(entry.balanceChange, formatAmount)}
+      valueColor={entry.kind === 'expense' ? 'success' : undefined}
       leading={<IconTile {...appearance} />}
       onPress={onPress}
     />

@@ -38,7 +38,7 @@ export function LedgerSection({ coparent }: { coparent: Coparent }) {
   }
 
   return (
-    <QueryView query={ledgerQuery} skeleton={[166, 320]}>
+    <QueryView query={ledgerQuery} skeleton={[182, 320]}>
       {({ pages }) => (
         <GroupedList
           groups={groupByMonth(pages.flatMap(({ entries }) => entries))}

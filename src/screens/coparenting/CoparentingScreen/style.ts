@@ -8,5 +8,6 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     marginBottom: spacing.xs,
   },
+  balance: { padding: spacing.lg },
   ledgerAction: { flexGrow: 1 },
 });

@@ -3,12 +3,13 @@ import { DateField } from '@/components/DateField';
 import { EditorLoader } from '@/components/EditorLoader';
 import { EditorScreen } from '@/components/EditorScreen';
 import { useDateFormatter } from '@/hooks/useSettings';
-import { PATTERN_KINDS, PATTERN_LABELS } from '@/lib/domain/coparenting/patterns';
+import { applyPattern, PATTERN_KINDS, PATTERN_LABELS } from '@/lib/domain/coparenting/patterns';
 import type { ParentingPattern } from '@/lib/domain/coparenting/schedule';
+import { getMonth } from '@/lib/domain/dates';
 import type { StackScreenProps } from '@/navigation/rootStack';
 import { useListPatternsQuery } from '@/store/parentingSchedule';
 
-import { ScheduleCalendar } from '../ScheduleCalendar';
+import { SchedulePreview } from '../SchedulePreview';
 import { CustomNightsField } from './CustomNightsField';
 import { usePatternEditorController } from './usePatternEditorController';
 
@@ -25,8 +26,9 @@ interface PatternFormProps {
 }
 
 function PatternForm({ coparentName, savedPatterns }: PatternFormProps) {
-  const controller = usePatternEditorController(savedPatterns);
-  const { editor, deletion, draft, updateDraft } = controller;
+  const { editor, deletion, draft, updateDraft, pattern } =
+    usePatternEditorController(savedPatterns);
+  const startMonth = getMonth(draft.startDate);
   const weekday = useDateFormatter().formatDate(draft.startDate, 'weekday');
 
   return (
@@ -51,7 +53,7 @@ function PatternForm({ coparentName, savedPatterns }: PatternFormProps) {
       />
       {draft.kind === 'custom' ? (
         <CustomNightsField
-          pattern={controller.pattern}
+          pattern={pattern}
           coparentName={coparentName}
           onChange={(customNights) => updateDraft({ customNights })}
         />
@@ -66,11 +68,11 @@ function PatternForm({ coparentName, savedPatterns }: PatternFormProps) {
           onChange={(isFirstTurnAway) => updateDraft({ isFirstTurnAway })}
         />
       )}
-      <ScheduleCalendar
-        schedule={controller.previewSchedule}
+      <SchedulePreview
+        key={startMonth}
         coparentName={coparentName}
-        month={controller.previewMonth}
-        onChangeMonth={controller.setPreviewMonth}
+        initialMonth={startMonth}
+        applyDraft={(schedule) => applyPattern(schedule, pattern)}
       />
     </EditorScreen>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { Deletion } from '@/components/EditorScreen';
@@ -11,7 +10,6 @@ import {
   type PatternDraft,
 } from '@/lib/domain/coparenting/patterns';
 import type { ParentingPattern } from '@/lib/domain/coparenting/schedule';
-import { getMonth } from '@/lib/domain/dates';
 import { useDeleteScheduleMutation, useSavePatternMutation } from '@/store/parentingSchedule';
 
 export function usePatternEditorController(savedPatterns: ParentingPattern[]) {
@@ -24,16 +22,12 @@ export function usePatternEditorController(savedPatterns: ParentingPattern[]) {
     save: (values) => savePattern(buildPattern(values)).unwrap(),
   });
   const draft = useWatch({ control: editor.form.control, compute: (values) => values });
-  const [previewMonth, setPreviewMonth] = useState(getMonth(draft.startDate));
-
   const pattern = buildPattern(draft);
-  const earlierPatterns = savedPatterns.filter(({ startDate }) => startDate < pattern.startDate);
 
   function updateDraft(changes: Partial<PatternDraft>) {
     // `customNights` follows the preview, so Custom starts from the preset last shown.
     const newDraft = { ...draft, customNights: pattern.nights, ...changes };
     editor.form.reset(newDraft, { keepDefaultValues: true });
-    if (changes.startDate) setPreviewMonth(getMonth(changes.startDate));
   }
 
   const deletion: Deletion = {
@@ -49,8 +43,5 @@ export function usePatternEditorController(savedPatterns: ParentingPattern[]) {
     draft,
     updateDraft,
     pattern,
-    previewSchedule: { patterns: [...earlierPatterns, pattern], swaps: {} },
-    previewMonth,
-    setPreviewMonth,
   };
 }

@@ -7,13 +7,13 @@ import { FieldMessage } from '@/components/Field';
 import { Column, Row } from '@/components/Layout';
 import { useEditor } from '@/hooks/useEditor';
 import { useDateFormatter } from '@/hooks/useSettings';
-import { nightSwapSchema } from '@/lib/domain/coparenting/swaps';
+import { applySwap, nightSwapSchema } from '@/lib/domain/coparenting/swaps';
 import { addDays, countDaysBetween, getMonth, type IsoDate } from '@/lib/domain/dates';
 import { formatCount } from '@/lib/domain/text';
 import type { StackScreenProps } from '@/navigation/rootStack';
 import { useSwapNightsMutation } from '@/store/parentingSchedule';
 
-import { SwapPreview } from './SwapPreview';
+import { SchedulePreview } from '../SchedulePreview';
 
 export function SwapEditorScreen({ route }: StackScreenProps<'SwapEditor'>) {
   const { coparent, initialSwap, minimumDate } = route.params;
@@ -34,6 +34,8 @@ export function SwapEditorScreen({ route }: StackScreenProps<'SwapEditor'>) {
     if (date > toDate.value) toDate.onChange(date);
   }
 
+  const swap = { fromDate: fromDate.value, toDate: toDate.value, assignment: assignment.value };
+  const firstMonth = getMonth(swap.fromDate);
   const nights = formatCount(countDaysBetween(fromDate.value, toDate.value) + 1, 'night');
   const finalMorning = formatDate(addDays(toDate.value, 1), 'long');
 
@@ -69,10 +71,11 @@ export function SwapEditorScreen({ route }: StackScreenProps<'SwapEditor'>) {
           errorMessage={toDateState.error?.message}
         />
       </Column>
-      <SwapPreview
-        key={getMonth(fromDate.value)}
+      <SchedulePreview
+        key={firstMonth}
         coparentName={coparent.name}
-        swap={{ fromDate: fromDate.value, toDate: toDate.value, assignment: assignment.value }}
+        initialMonth={firstMonth}
+        applyDraft={(schedule, month) => applySwap(schedule, swap, month)}
       />
     </EditorScreen>
   );
