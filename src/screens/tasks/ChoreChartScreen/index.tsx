@@ -52,7 +52,8 @@ export function ChoreChartScreen({ navigation }: StackScreenProps<'ChoreChart'>)
         <PeriodSelector
           unit="week"
           title={formatDateRange(
-            chartQuery.isError ? week : (chartQuery.data?.week ?? week, today),
+            chartQuery.isError ? week : (chartQuery.data?.week ?? week),
+            today,
           )}
           isNextDisabled={weekOffset === 0}
           onStep={(direction) => setWeekOffset(weekOffset + direction)}
