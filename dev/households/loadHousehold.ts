@@ -14,7 +14,7 @@ import { insertRecipeRecords } from './recipeRecords';
 import type { HouseholdName, SampleContext } from './sampleContext';
 import { insertTaskRecords } from './taskRecords';
 
-export const SELF_ID = 'self';
+const SELF_ID = 'self';
 
 const RECORD_INSERTERS = [
   insertBudgetRecords,

@@ -14,7 +14,7 @@ export interface AppSetup extends Partial<DeveloperOptions> {
 
 type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch' | 'link';
 
-function createAppDriver(page: Page) {
+export function createAppDriver(page: Page) {
   /** Screens below the top one stay in the document, so every lookup is limited to visible ones. */
   function getControl(name: string | RegExp, role: ControlRole = 'button') {
     return page.getByRole(role, { name, exact: true }).filter({ visible: true });

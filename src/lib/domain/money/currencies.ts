@@ -22,7 +22,7 @@ const fractionDigitsByCode = new Map(
   Object.entries(currencies).map(([code, { decimals }]) => [code, decimals]),
 );
 
-export const CURRENCIES: Currency[] = Object.entries(currencies)
+const CURRENCIES: Currency[] = Object.entries(currencies)
   .filter(([code, { withdrawn }]) => !withdrawn && !NON_CASH_CODES.has(code))
   .map(([code, { name, symbolNative }]) => ({ code, name, symbol: symbolNative }));
 
