@@ -6,7 +6,7 @@ import {
   completeTask,
   skipOccurrence,
 } from '@/lib/database/repositories/taskOccurrences';
-import { findTask, updateTask } from '@/lib/database/repositories/tasks';
+import { findTask, findTaskEntry, updateTask } from '@/lib/database/repositories/tasks';
 import { createLocalInstant, getWeekRange } from '@/lib/domain/dates';
 import { taskDraftSchema, type Task, type TaskDraft } from '@/lib/domain/tasks/task';
 
@@ -31,12 +31,14 @@ export async function createChoreHarness(
   const database = await createTestDatabase({ person: [MIA_ROW], task: [task], ...rows });
   const completedAt = createLocalInstant(today, '09:00').toISOString();
   const getTask = async () => requireResult(await findTask(database, taskId));
-  const getOccurrence = async () => ({ taskId, dueDate: (await getTask()).dueDate });
+  const getEntry = async () => requireResult(await findTaskEntry(database, taskId, today));
+  const getOccurrence = async () => ({ taskId, dueDate: (await getEntry()).dueDate, today });
   const getChart = (date = today) => getChoreChart(database, { week: getWeekRange(date), today });
 
   return {
     database,
     getTask,
+    getEntry,
     getChart,
     listCompletions: () => database.selectFrom('completion').selectAll().execute(),
     async complete() {
@@ -44,10 +46,9 @@ export async function createChoreHarness(
       return requireResult(await completeTask(database, request));
     },
     skip: async () => requireResult(await skipOccurrence(database, await getOccurrence())),
-    catchUp: async () =>
-      requireResult(await catchUpTask(database, { ...(await getOccurrence()), today })),
+    catchUp: async () => requireResult(await catchUpTask(database, await getOccurrence())),
     async edit(changes: Partial<TaskDraft>) {
-      const draft = taskDraftSchema.parse({ ...(await getTask()), ...changes });
+      const draft = taskDraftSchema.parse({ ...(await getEntry()).task, ...changes });
       await updateTask(database, { taskId, draft, today });
     },
     /** Maps each name to Monday through Sunday of the chore, one of STATUS_SYMBOLS per day. */

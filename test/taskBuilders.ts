@@ -1,7 +1,7 @@
 import { createLocalInstant, type IsoDate } from '@/lib/domain/dates';
 import type { Person } from '@/lib/domain/people';
 import type { Task } from '@/lib/domain/tasks/task';
-import type { TaskEntry } from '@/lib/domain/tasks/taskList';
+import { createTaskEntry, type TaskEntry } from '@/lib/domain/tasks/taskList';
 
 import { buildChild, buildTask } from './builders';
 import type { RowsByTable } from './sqlite';
@@ -12,8 +12,7 @@ const SELF: Person = { id: 'self', name: 'Me', isSelf: true, colorIndex: 0 };
 
 export function buildOpenEntry(overrides: Partial<Task> = {}): TaskEntry {
   const task = buildTask(overrides);
-  const assignee = task.assigneeId === MIA.id ? MIA : SELF;
-  return { key: task.id, task, assignee, dueDate: task.dueDate, isDone: false, completionId: null };
+  return createTaskEntry(task, task.assigneeId === MIA.id ? MIA : SELF);
 }
 
 export function buildFinishedTask(date: IsoDate, overrides: Partial<Task> = {}): Task {

@@ -18,6 +18,7 @@ defineScenes('tasks', {
   'list-loading': { ...LIST, databaseFault: 'slowReads' },
   'list-error': { ...LIST, databaseFault: 'failedReads' },
   'list-stress': { ...LIST, household: 'stress' },
+  'list-away-day': { ...LIST, household: 'coparenting', now: '2027-01-13T09:41' },
   'list-denied': { ...LIST, notificationPermission: 'denied' },
   'list-not-asked': { ...LIST, notificationPermission: 'undetermined' },
   'list-completed': {
@@ -61,6 +62,7 @@ defineScenes('tasks', {
   'editor-away-days': {
     ...LIST,
     household: 'coparenting',
+    now: '2027-01-13T09:41',
     prepare: (app) => app.press(/^Feed the cat,/),
   },
   'editor-stress': {

@@ -3,7 +3,10 @@ import {
   saveCoparent,
   setCoparentingEnabled,
 } from '@/lib/database/repositories/coparent';
+import { recordAllElapsedAwayOccurrences } from '@/lib/database/repositories/uncompletedOccurrences';
+import { runInTransaction } from '@/lib/database/transaction';
 import type { CoparentProfile } from '@/lib/domain/coparenting/coparent';
+import { getLocalDate } from '@/lib/domain/dates';
 
 import { api, createQueryFn } from './api';
 
@@ -20,10 +23,13 @@ const coparentApi = api.injectEndpoints({
       invalidatesTags: ['Coparent'],
     }),
     setCoparentingEnabled: build.mutation({
-      queryFn: createQueryFn(({ database }, isEnabled: boolean) =>
-        setCoparentingEnabled(database, isEnabled),
+      queryFn: createQueryFn(({ database, clock }, isEnabled: boolean) =>
+        runInTransaction(database, async (transaction) => {
+          await recordAllElapsedAwayOccurrences(transaction, getLocalDate(clock.getNow()));
+          await setCoparentingEnabled(transaction, isEnabled);
+        }),
       ),
-      invalidatesTags: ['Coparent'],
+      invalidatesTags: ['Coparent', 'Task'],
     }),
   }),
 });

@@ -6,10 +6,18 @@ import {
   savePattern,
   swapNights,
 } from '@/lib/database/repositories/parentingSchedule';
+import { recordAllElapsedAwayOccurrences } from '@/lib/database/repositories/uncompletedOccurrences';
+import { runInTransaction } from '@/lib/database/transaction';
 import { getParentingStatus, getStatusRange } from '@/lib/domain/coparenting/parentingStatus';
 import type { ParentingPattern } from '@/lib/domain/coparenting/schedule';
 import type { NightSwap } from '@/lib/domain/coparenting/swaps';
-import { getMonthRange, type DateRange, type IsoDate, type IsoMonth } from '@/lib/domain/dates';
+import {
+  getLocalDate,
+  getMonthRange,
+  type DateRange,
+  type IsoDate,
+  type IsoMonth,
+} from '@/lib/domain/dates';
 
 import { api, createQueryFn } from './api';
 
@@ -47,8 +55,13 @@ const parentingScheduleApi = api.injectEndpoints({
       invalidatesTags: ['ParentingSchedule'],
     }),
     deleteSchedule: build.mutation({
-      queryFn: createQueryFn(({ database }) => deleteSchedule(database)),
-      invalidatesTags: ['ParentingSchedule'],
+      queryFn: createQueryFn(({ database, clock }) =>
+        runInTransaction(database, async (transaction) => {
+          await recordAllElapsedAwayOccurrences(transaction, getLocalDate(clock.getNow()));
+          await deleteSchedule(transaction);
+        }),
+      ),
+      invalidatesTags: ['ParentingSchedule', 'Task'],
     }),
   }),
 });

@@ -4,6 +4,7 @@ import { getAmountFractionDigits } from '@/lib/database/repositories/household';
 import { listAwayDates } from '@/lib/database/repositories/parentingSchedule';
 import { listOpenEntries } from '@/lib/database/repositories/tasks';
 import { createDateFormatter } from '@/lib/domain/dateFormatter';
+import { getLocalDate } from '@/lib/domain/dates';
 import { getPlanningRange, planReminders, type Reminder } from '@/lib/domain/tasks/reminders';
 import { readSettings } from '@/lib/services/settingsStorage';
 
@@ -21,7 +22,7 @@ async function listExpectedReminders(context: StoreContext): Promise<Reminder[]>
 
   const now = clock.getNow();
   return planReminders({
-    entries: await listOpenEntries(database),
+    entries: await listOpenEntries(database, getLocalDate(now)),
     awayDates: new Set(await listAwayDates(database, getPlanningRange(now))),
     dateFormatter: createDateFormatter(getLocale()),
     now,

@@ -12,7 +12,7 @@ import {
 } from '@/lib/database/repositories/taskOccurrences';
 import {
   deleteTask,
-  findTask,
+  findTaskEntry,
   hasFinishedTasks,
   insertTask,
   listEntriesDoneOn,
@@ -27,6 +27,8 @@ import type { TaskEntry } from '@/lib/domain/tasks/taskList';
 import { api, createQueryFn } from './api';
 
 const FINISHED_PAGE_SIZE = 50;
+// The parenting schedule decides which occurrence of a child's chore is current.
+const OCCURRENCE_TAGS = ['Task', 'Person', 'Coparent', 'ParentingSchedule'] as const;
 
 const tasksApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -35,12 +37,12 @@ const tasksApi = api.injectEndpoints({
       queryFn: createQueryFn(async ({ database }, today: IsoDate) => ({
         people: await listPeople(database),
         entries: [
-          ...(await listOpenEntries(database)),
+          ...(await listOpenEntries(database, today)),
           ...(await listEntriesDoneOn(database, today)),
         ],
         hasFinishedTasks: await hasFinishedTasks(database),
       })),
-      providesTags: ['Task', 'Person'],
+      providesTags: OCCURRENCE_TAGS,
     }),
     listFinishedEntries: build.infiniteQuery<TaskEntry[], void, number>({
       infiniteQueryOptions: {
@@ -53,19 +55,22 @@ const tasksApi = api.injectEndpoints({
       ),
       providesTags: ['Task', 'Person'],
     }),
-    /** `task` is null for a new task and for one that was deleted. */
+    /** `entry` is null for a new task and for one that was deleted. */
     getTaskEditorData: build.query({
-      queryFn: createQueryFn(async ({ database }, taskId: string | null) => ({
+      queryFn: createQueryFn(async ({ database, clock }, taskId: string | null) => ({
         people: await listPeople(database),
-        task: taskId === null ? null : await findTask(database, taskId),
+        entry:
+          taskId === null
+            ? null
+            : await findTaskEntry(database, taskId, getLocalDate(clock.getNow())),
       })),
-      providesTags: ['Task', 'Person'],
+      providesTags: OCCURRENCE_TAGS,
     }),
     getChoreChart: build.query({
       queryFn: createQueryFn(({ database }, request: ChoreChartRequest) =>
         getChoreChart(database, request),
       ),
-      providesTags: ['Task', 'Person', 'Coparent', 'ParentingSchedule'],
+      providesTags: OCCURRENCE_TAGS,
     }),
     addTask: build.mutation({
       queryFn: createQueryFn(({ database, createId, clock }, draft: TaskDraft) =>
@@ -87,6 +92,7 @@ const tasksApi = api.injectEndpoints({
       queryFn: createQueryFn(({ database, createId, clock }, occurrence: OccurrenceReference) =>
         completeTask(database, {
           ...occurrence,
+          today: getLocalDate(clock.getNow()),
           completionId: createId(),
           completedAt: clock.getNow().toISOString(),
         }),
@@ -100,8 +106,8 @@ const tasksApi = api.injectEndpoints({
       invalidatesTags: ['Task'],
     }),
     skipOccurrence: build.mutation({
-      queryFn: createQueryFn(({ database }, occurrence: OccurrenceReference) =>
-        skipOccurrence(database, occurrence),
+      queryFn: createQueryFn(({ database, clock }, occurrence: OccurrenceReference) =>
+        skipOccurrence(database, { ...occurrence, today: getLocalDate(clock.getNow()) }),
       ),
       invalidatesTags: ['Task'],
     }),

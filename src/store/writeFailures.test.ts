@@ -28,6 +28,7 @@ const WRITES = {
     completeTask(database, {
       taskId: chore.id,
       dueDate: TEST_TODAY,
+      today: TEST_TODAY,
       completionId: 'completion',
       completedAt: '2027-01-15T14:00:00.000Z',
     }),

@@ -120,11 +120,14 @@ describe('with away days on Monday, Tuesday and Saturday', () => {
   });
 
   it('counts a chore that was done anyway', async () => {
-    const { complete, formatChart } = await createChoreHarness(DUE_MONDAY, options);
+    const { complete, formatChart } = await createChoreHarness(DUE_MONDAY, {
+      ...options,
+      today: '2027-01-11',
+    });
 
     await complete();
 
-    expect(await formatChart()).toEqual({ Mia: 'DAMMOAO' });
+    expect(await formatChart()).toEqual({ Mia: 'DAOOOAO' });
   });
 
   it('keeps caught-up away days excused after co-parenting is turned off', async () => {

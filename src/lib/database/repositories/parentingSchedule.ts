@@ -12,6 +12,8 @@ import { toSqlBoolean } from '../schema/columnTypes';
 import { runInTransaction } from '../transaction';
 import { getCoparent } from './coparent';
 
+const MAX_DATE: IsoDate = '9999-12-31';
+
 export function listPatterns(database: Database): Promise<ParentingPattern[]> {
   return database.selectFrom('parentingPattern').selectAll().orderBy('startDate').execute();
 }
@@ -31,11 +33,21 @@ export async function getParentingSchedule(
   return { patterns, swaps };
 }
 
+/** Returns the schedule with its swaps from `fromDate` on. It is empty while co-parenting is off. */
+export async function getActiveSchedule(
+  database: Database,
+  fromDate: IsoDate,
+): Promise<ParentingSchedule> {
+  const coparent = await getCoparent(database);
+  if (!coparent?.isEnabled || !coparent.hasSchedule) return { patterns: [], swaps: {} };
+  return getParentingSchedule(database, { fromDate, toDate: MAX_DATE });
+}
+
 /** Lists the dates whose night is spent with the co-parent. Empty while co-parenting is off. */
 export async function listAwayDates(database: Database, range: DateRange): Promise<IsoDate[]> {
-  const coparent = await getCoparent(database);
-  if (!coparent?.isEnabled || !coparent.hasSchedule) return [];
-  const nights = listNights(await getParentingSchedule(database, range), range);
+  const schedule = await getActiveSchedule(database, range.fromDate);
+  if (schedule.patterns.length === 0) return [];
+  const nights = listNights(schedule, range);
   return nights.filter(({ isAway }) => isAway).map(({ date }) => date);
 }
 

@@ -50,7 +50,7 @@ describe('completeTask', () => {
   it('completes one occurrence when it is requested twice at once', async () => {
     const { database, listCompletions } = await createChoreHarness();
     const completedAt = '2027-01-15T12:00:00.000Z';
-    const request = { taskId: 'chore', dueDate: '2027-01-15', completedAt };
+    const request = { taskId: 'chore', dueDate: '2027-01-15', today: '2027-01-15', completedAt };
 
     await Promise.all([
       completeTask(database, { ...request, completionId: 'first' }),

@@ -1,21 +1,30 @@
-import { addDays, type DateRange, type IsoDate } from '@/lib/domain/dates';
+import { addDays, type IsoDate } from '@/lib/domain/dates';
 import {
   getFirstOccurrenceOnOrAfter,
   getNextDueDate,
   type Recurrence,
 } from '@/lib/domain/recurrence';
-import { getRecurrence, listDueDates, type Task } from '@/lib/domain/tasks/task';
+import { getRecurrence, type Task } from '@/lib/domain/tasks/task';
 
 import { insertRows } from '../insertRows';
 import type { Database, Tables } from '../schema';
 import type { Instant } from '../schema/columnTypes';
 import { runInTransaction } from '../transaction';
-import { listAwayDates } from './parentingSchedule';
+import { findTask } from './tasks';
+import {
+  listUncompletedRows,
+  recordElapsedAwayOccurrences,
+  recordUncompletedOccurrences,
+} from './uncompletedOccurrences';
 
 /** The occurrence that the parent saw. A write does nothing once the task has moved past it. */
 export interface OccurrenceReference {
   taskId: string;
   dueDate: IsoDate | null;
+}
+
+interface OccurrenceRequest extends OccurrenceReference {
+  today: IsoDate;
 }
 
 export interface CompletionReference {
@@ -33,23 +42,15 @@ export interface DueDateChange {
   previousRows: Tables['uncompletedOccurrence'][];
 }
 
-function findOpenTask(database: Database, { taskId, dueDate }: OccurrenceReference) {
-  return database
-    .selectFrom('task')
-    .selectAll()
-    .where('id', '=', taskId)
-    .where('status', '=', 'open')
-    .where('dueDate', 'is', dueDate)
-    .executeTakeFirst();
-}
-
-function listUncompletedRows(database: Database, taskId: string, fromDate: IsoDate) {
-  return database
-    .selectFrom('uncompletedOccurrence')
-    .selectAll()
-    .where('taskId', '=', taskId)
-    .where('occurrenceDate', '>=', fromDate)
-    .execute();
+/** Returns the open task if `dueDate` is its current occurrence on `today`. */
+async function findCurrentTask(
+  database: Database,
+  { taskId, dueDate, today }: OccurrenceRequest,
+): Promise<Task | null> {
+  const storedTask = await findTask(database, taskId);
+  if (storedTask?.status !== 'open') return null;
+  const task = await recordElapsedAwayOccurrences(database, storedTask, today);
+  return task.dueDate === dueDate ? task : null;
 }
 
 /**
@@ -73,45 +74,14 @@ async function advanceTask(database: Database, taskId: string, recurrence: Recur
   return dueDate;
 }
 
-/**
- * Stores the unrecorded occurrences of a repeating `task` within `range` as missed by its assignee.
- * A child's away days are stored as skipped, so they stay excused if co-parenting is turned off.
- */
-export async function recordMissedOccurrences(
-  database: Database,
-  task: Task,
-  range: DateRange,
-): Promise<void> {
-  const dueDates = getRecurrence(task) ? listDueDates(task, range) : [];
-  const [fromDate] = dueDates;
-  if (fromDate === undefined) return;
-
-  const { id: taskId, assigneeId } = task;
-  const { isSelf } = await database
-    .selectFrom('person')
-    .select('isSelf')
-    .where('id', '=', assigneeId)
-    .executeTakeFirstOrThrow();
-  const awayDates = new Set(isSelf ? [] : await listAwayDates(database, { ...range, fromDate }));
-  const recordedRows = await listUncompletedRows(database, taskId, fromDate);
-  const recordedDates = new Set(recordedRows.map((row) => row.occurrenceDate));
-  const rows = dueDates
-    .filter((dueDate) => !recordedDates.has(dueDate))
-    .map((occurrenceDate): Tables['uncompletedOccurrence'] => {
-      const outcome = awayDates.has(occurrenceDate) ? 'skipped' : 'missed';
-      return { taskId, assigneeId, occurrenceDate, outcome };
-    });
-  await insertRows(database, 'uncompletedOccurrence', rows);
-}
-
 /** Finishes a one-off task, or completes one occurrence. Returns null when nothing changed. */
 export function completeTask(
   database: Database,
-  request: OccurrenceReference & { completionId: string; completedAt: Instant },
+  request: OccurrenceRequest & { completionId: string; completedAt: Instant },
 ): Promise<CompletionReference | null> {
   const { taskId, completionId, completedAt } = request;
   return runInTransaction(database, async (transaction) => {
-    const task = await findOpenTask(transaction, request);
+    const task = await findCurrentTask(transaction, request);
     if (!task) return null;
 
     const recurrence = getRecurrence(task);
@@ -162,7 +132,7 @@ export function undoCompletion(
 /** Advances a repeating task to the date that `recordOccurrences` returns, or past it. */
 function changeDueDate(
   database: Database,
-  occurrence: OccurrenceReference,
+  request: OccurrenceRequest,
   recordOccurrences: (
     transaction: Database,
     task: Task,
@@ -170,16 +140,23 @@ function changeDueDate(
   ) => Promise<IsoDate>,
 ): Promise<DueDateChange | null> {
   return runInTransaction(database, async (transaction) => {
-    const task = await findOpenTask(transaction, occurrence);
+    const task = await findCurrentTask(transaction, request);
     const recurrence = task && getRecurrence(task);
     if (!task || !recurrence) return null;
 
     const previousRows = await listUncompletedRows(transaction, task.id, recurrence.dueDate);
     const nextDueDate = await recordOccurrences(transaction, task, recurrence);
-    const dueDate = await advanceTask(transaction, task.id, {
+    const advancedDueDate = await advanceTask(transaction, task.id, {
       ...recurrence,
       dueDate: nextDueDate,
     });
+    const advancedTask = { ...task, dueDate: advancedDueDate };
+    const currentTask = await recordElapsedAwayOccurrences(
+      transaction,
+      advancedTask,
+      request.today,
+    );
+    const dueDate = currentTask.dueDate ?? advancedDueDate;
     return { taskId: task.id, previousDueDate: recurrence.dueDate, dueDate, previousRows };
   });
 }
@@ -187,9 +164,9 @@ function changeDueDate(
 /** Records the occurrence as skipped and advances one interval. */
 export function skipOccurrence(
   database: Database,
-  occurrence: OccurrenceReference,
+  request: OccurrenceRequest,
 ): Promise<DueDateChange | null> {
-  return changeDueDate(database, occurrence, async (transaction, task, recurrence) => {
+  return changeDueDate(database, request, async (transaction, task, recurrence) => {
     await transaction
       .insertInto('uncompletedOccurrence')
       .values({
@@ -209,11 +186,12 @@ export function skipOccurrence(
 /** Records the occurrences before `today` as missed and advances to the first one after them. */
 export function catchUpTask(
   database: Database,
-  { today, ...occurrence }: OccurrenceReference & { today: IsoDate },
+  request: OccurrenceRequest,
 ): Promise<DueDateChange | null> {
-  return changeDueDate(database, occurrence, async (transaction, task, recurrence) => {
+  const { today } = request;
+  return changeDueDate(database, request, async (transaction, task, recurrence) => {
     const pastRange = { fromDate: recurrence.dueDate, toDate: addDays(today, -1) };
-    await recordMissedOccurrences(transaction, task, pastRange);
+    await recordUncompletedOccurrences(transaction, task, pastRange);
     return getFirstOccurrenceOnOrAfter(recurrence, today);
   });
 }
@@ -222,7 +200,8 @@ export function catchUpTask(
 export function undoDueDateChange(database: Database, change: DueDateChange): Promise<void> {
   const { taskId, previousDueDate, previousRows } = change;
   return runInTransaction(database, async (transaction) => {
-    if (!(await findOpenTask(transaction, change))) return;
+    const task = await findTask(transaction, taskId);
+    if (task?.status !== 'open' || task.dueDate !== change.dueDate) return;
     await transaction
       .updateTable('task')
       .set({ dueDate: previousDueDate })

@@ -1,4 +1,4 @@
-import { buildTask } from '@test/builders';
+import { buildTask, TEST_TODAY } from '@test/builders';
 import { createChoreHarness } from '@test/createChoreHarness';
 import { createTestDatabase } from '@test/sqlite';
 import { buildFinishedTask } from '@test/taskBuilders';
@@ -15,7 +15,7 @@ it('orders open tasks by date and time, with missing values last', async () => {
     ],
   });
 
-  const taskIds = (await listOpenEntries(database)).map(({ task }) => task.id);
+  const taskIds = (await listOpenEntries(database, TEST_TODAY)).map(({ task }) => task.id);
 
   expect(taskIds).toEqual(['evening', 'anyTime', 'tomorrow', 'undated']);
 });

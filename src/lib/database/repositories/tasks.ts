@@ -6,13 +6,23 @@ import {
   type IsoDate,
 } from '@/lib/domain/dates';
 import type { Person } from '@/lib/domain/people';
+import { applyParentingSchedule } from '@/lib/domain/tasks/awayOccurrences';
 import type { Task, TaskDraft } from '@/lib/domain/tasks/task';
-import type { TaskEntry } from '@/lib/domain/tasks/taskList';
+import {
+  createTaskEntry,
+  getAssignee,
+  sortByDueTime,
+  type TaskEntry,
+} from '@/lib/domain/tasks/taskList';
 
 import type { Database } from '../schema';
 import { runInTransaction } from '../transaction';
+import { getActiveSchedule } from './parentingSchedule';
 import { listPeople } from './people';
-import { recordMissedOccurrences } from './taskOccurrences';
+import {
+  recordElapsedAwayOccurrences,
+  recordUncompletedOccurrences,
+} from './uncompletedOccurrences';
 
 interface CompletedTask extends Task {
   completionId: string;
@@ -24,21 +34,8 @@ function getAnchorDay(dueDate: IsoDate | null): number | null {
   return dueDate === null ? null : getDayOfMonth(dueDate);
 }
 
-function getAssignee(people: Person[], assigneeId: string): Person {
-  const assignee = people.find((person) => person.id === assigneeId);
-  if (!assignee) throw new Error(`assigneeId ${assigneeId} matches no person`);
-  return assignee;
-}
-
-function createTaskEntry(task: Task, people: Person[]): TaskEntry {
-  return {
-    key: `${task.id}:${task.dueDate}`,
-    task,
-    assignee: getAssignee(people, task.assigneeId),
-    dueDate: task.dueDate,
-    isDone: task.status === 'done',
-    completionId: null,
-  };
+function createEntries(tasks: Task[], people: Person[]): TaskEntry[] {
+  return tasks.map((task) => createTaskEntry(task, getAssignee(people, task.assigneeId)));
 }
 
 function createCompletionEntry(completedTask: CompletedTask, people: Person[]): TaskEntry {
@@ -50,6 +47,7 @@ function createCompletionEntry(completedTask: CompletedTask, people: Person[]): 
     dueDate: occurrenceDate,
     isDone: true,
     completionId,
+    isAway: false,
   };
 }
 
@@ -67,18 +65,35 @@ export async function findTask(database: Database, taskId: string): Promise<Task
   return (await query.executeTakeFirst()) ?? null;
 }
 
-/** Lists the open tasks in the order they are due. A task without a time is last in its day. */
-export async function listOpenEntries(database: Database): Promise<TaskEntry[]> {
-  const people = await listPeople(database);
+/** Returns the entries of `tasks`, each at its current occurrence on `today`. */
+async function createCurrentEntries(database: Database, tasks: Task[], today: IsoDate) {
+  const earliestDate = tasks.reduce(
+    (date, { dueDate }) => (dueDate !== null && dueDate < date ? dueDate : date),
+    today,
+  );
+  const schedule = await getActiveSchedule(database, earliestDate);
+  const entries = createEntries(tasks, await listPeople(database));
+  return entries.map((entry) => applyParentingSchedule(entry, schedule, today));
+}
+
+export async function findTaskEntry(
+  database: Database,
+  taskId: string,
+  today: IsoDate,
+): Promise<TaskEntry | null> {
+  const task = await findTask(database, taskId);
+  const [entry] = task ? await createCurrentEntries(database, [task], today) : [];
+  return entry ?? null;
+}
+
+/** Lists the open tasks at their current occurrences, in the order they are due. */
+export async function listOpenEntries(database: Database, today: IsoDate): Promise<TaskEntry[]> {
   const tasks = await database
     .selectFrom('task')
     .selectAll()
     .where('status', '=', 'open')
-    .orderBy('dueDate', (order) => order.asc().nullsLast())
-    .orderBy('dueTime', (order) => order.asc().nullsLast())
-    .orderBy('createdAt')
     .execute();
-  return tasks.map((task) => createTaskEntry(task, people));
+  return sortByDueTime(await createCurrentEntries(database, tasks, today));
 }
 
 /** Lists the occurrences and the one-off tasks that were completed on the local `date`. */
@@ -105,7 +120,7 @@ export async function listEntriesDoneOn(database: Database, date: IsoDate): Prom
     .execute();
   return [
     ...completedTasks.map((completedTask) => createCompletionEntry(completedTask, people)),
-    ...finishedTasks.map((task) => createTaskEntry(task, people)),
+    ...createEntries(finishedTasks, people),
   ];
 }
 
@@ -120,7 +135,7 @@ export async function listFinishedEntries(
 ): Promise<TaskEntry[]> {
   const people = await listPeople(database);
   const tasks = await selectFinishedTasks(database).limit(limit).offset(offset).execute();
-  return tasks.map((task) => createTaskEntry(task, people));
+  return createEntries(tasks, people);
 }
 
 export async function insertTask(
@@ -138,14 +153,18 @@ export function updateTask(
   { taskId, draft, today }: { taskId: string; draft: TaskDraft; today: IsoDate },
 ): Promise<void> {
   return runInTransaction(database, async (transaction) => {
-    const task = await findTask(transaction, taskId);
-    if (!task) throw new Error(`taskId ${taskId} matches no task`);
+    const storedTask = await findTask(transaction, taskId);
+    if (!storedTask) throw new Error(`taskId ${taskId} matches no task`);
+    const task = await recordElapsedAwayOccurrences(transaction, storedTask, today);
 
     const isRescheduled = draft.dueDate !== task.dueDate || draft.repeat !== task.repeat;
     if (isRescheduled || draft.assigneeId !== task.assigneeId) {
       // Dates before the task existed are left out, so a mistyped due date can be corrected.
       const fromDate = getLocalDate(new Date(task.createdAt));
-      await recordMissedOccurrences(transaction, task, { fromDate, toDate: addDays(today, -1) });
+      await recordUncompletedOccurrences(transaction, task, {
+        fromDate,
+        toDate: addDays(today, -1),
+      });
     }
     await transaction
       .updateTable('task')

@@ -20,15 +20,42 @@ export interface TaskEntry {
   isDone: boolean;
   /** Set only for a completed occurrence of a repeating task. */
   completionId: string | null;
+  /** True for an open occurrence of a child's repeating task on an away date. It is not due. */
+  isAway: boolean;
 }
 
 export type TaskFilter =
   { type: 'all' | 'today' | 'thisWeek' | 'overdue' } | { type: 'person'; personId: string };
 
-type TaskGroupName = 'overdue' | 'today' | 'upcoming' | 'undated';
+type TaskGroupName = 'overdue' | 'today' | 'away' | 'upcoming' | 'undated';
+
+export function getAssignee(people: Person[], assigneeId: string): Person {
+  const assignee = people.find((person) => person.id === assigneeId);
+  if (!assignee) throw new Error(`assigneeId ${assigneeId} matches no person`);
+  return assignee;
+}
+
+export function createTaskEntry(task: Task, assignee: Person): TaskEntry {
+  return {
+    key: `${task.id}:${task.dueDate}`,
+    task,
+    assignee,
+    dueDate: task.dueDate,
+    isDone: task.status === 'done',
+    completionId: null,
+    isAway: false,
+  };
+}
+
+/** An entry without a date is last, and one without a time is last in its day. */
+export function sortByDueTime(entries: readonly TaskEntry[]): TaskEntry[] {
+  const getSortKey = ({ task }: TaskEntry) =>
+    `${task.dueDate ?? '9999-99-99'} ${task.dueTime ?? '24:00'} ${task.createdAt}`;
+  return [...entries].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+}
 
 export function isEntryOverdue(entry: TaskEntry, now: LocalNow): boolean {
-  return !entry.isDone && isOverdue(entry.task, now);
+  return !entry.isDone && !entry.isAway && isOverdue(entry.task, now);
 }
 
 // A list holds only today's done entries, so they are within every range that contains today.
@@ -41,7 +68,7 @@ export function matchesFilter(entry: TaskEntry, filter: TaskFilter, now: LocalNo
     case 'all':
       return true;
     case 'today':
-      return isWithinRange(entry, { fromDate: now.today, toDate: now.today });
+      return !entry.isAway && isWithinRange(entry, { fromDate: now.today, toDate: now.today });
     case 'thisWeek':
       return isWithinRange(entry, getWeekRange(now.today));
     case 'overdue':
@@ -53,7 +80,8 @@ export function matchesFilter(entry: TaskEntry, filter: TaskFilter, now: LocalNo
 
 function getGroupName(entry: TaskEntry, now: LocalNow): TaskGroupName {
   if (isEntryOverdue(entry, now)) return 'overdue';
-  if (entry.isDone || entry.dueDate === now.today) return 'today';
+  if (entry.isDone) return 'today';
+  if (entry.dueDate === now.today) return entry.isAway ? 'away' : 'today';
   return entry.dueDate === null ? 'undated' : 'upcoming';
 }
 
@@ -65,6 +93,7 @@ export function groupEntries(
   const groups: Record<TaskGroupName, TaskEntry[]> = {
     overdue: [],
     today: [],
+    away: [],
     upcoming: [],
     undated: [],
   };

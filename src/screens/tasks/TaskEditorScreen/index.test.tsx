@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { findTask, listOpenEntries } from '@/lib/database/repositories/tasks';
 import type { Task } from '@/lib/domain/tasks/task';
-import { buildTask } from '@test/builders';
+import { buildTask, TEST_TODAY } from '@test/builders';
 import type { TestSetup } from '@test/createTestContext';
 import { renderApp } from '@test/renderApp';
 import { buildAwayRows, MIA_ROW } from '@test/taskBuilders';
@@ -37,7 +37,7 @@ it('saves every field of a new task', async () => {
   await press('Done');
   await press('Save task');
 
-  expect((await listOpenEntries(database))[0]?.task).toMatchObject({
+  expect((await listOpenEntries(database, TEST_TODAY))[0]?.task).toMatchObject({
     title: 'Take out the bins',
     notes: 'Green lid',
     assigneeId: MIA_ROW.id,

@@ -5,6 +5,7 @@ import { StackHeader } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { TextField } from '@/components/TextField';
+import type { TaskEntry } from '@/lib/domain/tasks/taskList';
 import type { StackScreenProps } from '@/navigation/rootStack';
 import { useGetTaskEditorDataQuery } from '@/store/tasks';
 
@@ -13,15 +14,21 @@ import { OccurrenceActions } from './OccurrenceActions';
 import { ScheduleFields } from './ScheduleFields';
 import { useTaskEditorController, type TaskEditorInput } from './useTaskEditorController';
 
-function TaskForm({ title, ...input }: TaskEditorInput & { title: string }) {
-  const { task, people, prefill } = input;
-  const { editor, deletion } = useTaskEditorController(input);
+interface TaskFormProps extends Omit<TaskEditorInput, 'task'> {
+  title: string;
+  /** Null for a new task. */
+  entry: TaskEntry | null;
+}
+
+function TaskForm({ title, entry, people, prefill }: TaskFormProps) {
+  const task = entry?.task ?? null;
+  const { editor, deletion } = useTaskEditorController({ task, people, prefill });
   const { form } = editor;
   return (
     <EditorScreen title={title} editor={editor} saveLabel="Save task" deletion={deletion}>
-      {task && (
+      {entry && (
         <OccurrenceActions
-          task={task}
+          entry={entry}
           hasUnsavedEdits={form.formState.isDirty}
           onApplied={() => editor.finishEditing()}
         />
@@ -68,11 +75,11 @@ export function TaskEditorScreen({ route, navigation }: StackScreenProps<'TaskEd
   const editorQuery = useGetTaskEditorDataQuery(taskId);
   return (
     <EditorLoader title={title} query={editorQuery}>
-      {({ task, people }) =>
-        taskId && !task ? (
+      {({ entry, people }) =>
+        taskId && !entry ? (
           <DeletedTaskScreen onClose={() => navigation.goBack()} />
         ) : (
-          <TaskForm title={title} task={task} people={people} prefill={prefill} />
+          <TaskForm title={title} entry={entry} people={people} prefill={prefill} />
         )
       }
     </EditorLoader>

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
+import { AwayMarker } from '@/components/AwayMarker';
 import { Button } from '@/components/Button';
 import { CheckMark } from '@/components/CheckMark';
 import { Icon } from '@/components/Icon';
@@ -28,27 +29,29 @@ export interface TaskRowProps {
   onCatchUp: () => void;
 }
 
-function formatDueText({ task, dueDate }: TaskEntry, today: IsoDate, formatter: DateFormatter) {
-  if (dueDate === null) return '';
+function describeDueTime({ task, dueDate }: TaskEntry, today: IsoDate, formatter: DateFormatter) {
+  if (dueDate === null) return { dueLabel: '', dueText: '' };
   const dateText = formatter.formatRelativeDate(dueDate, today);
-  if (task.dueTime === null) return dateText;
-  const timeText = formatter.formatTime(task.dueTime);
-  return dueDate === today ? timeText : `${dateText}, ${timeText}`;
+  const timeText = task.dueTime === null ? '' : formatter.formatTime(task.dueTime);
+  const dueLabel = timeText ? `${dateText}, ${timeText}` : dateText;
+  // The row's heading already says "Today", but a screen reader reads the row alone.
+  return { dueLabel, dueText: dueDate === today ? timeText : dueLabel };
 }
 
 export function TaskRow(props: TaskRowProps) {
   const { entry, isChecked, isLocked, onOpen, onToggle, onSkip, onCatchUp } = props;
   const { task, assignee } = entry;
   const now = useLocalNow();
-  const dueText = formatDueText(entry, now.today, useDateFormatter());
+  const { dueLabel, dueText } = describeDueTime(entry, now.today, useDateFormatter());
   const isOverdue = isEntryOverdue(entry, now);
   const repeatLabel = task.repeat === 'none' ? null : REPEAT_LABELS[task.repeat];
-  const hasReminder = task.reminderMinutes !== null && !entry.isDone;
+  const hasReminder = task.reminderMinutes !== null && !entry.isDone && !entry.isAway;
   const labelParts = [
     task.title,
     assignee.name,
-    dueText,
+    dueLabel,
     isOverdue && 'overdue',
+    entry.isAway && 'away day, not due',
     repeatLabel,
     hasReminder && 'reminder set',
   ];
@@ -85,14 +88,17 @@ export function TaskRow(props: TaskRowProps) {
                 {dueText ? `${assignee.name} ·` : assignee.name}
               </Text>
               <Row gap="xs" style={styles.shrinking}>
-                <Text
-                  variant="caption"
-                  color={isOverdue ? 'danger' : 'textSecondary'}
-                  style={styles.shrinking}
-                >
-                  {dueText}
-                </Text>
+                {dueText !== '' && (
+                  <Text
+                    variant="caption"
+                    color={isOverdue ? 'danger' : 'textSecondary'}
+                    style={styles.shrinking}
+                  >
+                    {dueText}
+                  </Text>
+                )}
                 {repeatLabel && <Icon name="repeat" size={15} color="textSecondary" />}
+                {entry.isAway && <AwayMarker size={13} />}
                 {hasReminder && (
                   <Icon name="notifications-outline" size={13} color="textSecondary" />
                 )}

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { listOpenEntries } from '@/lib/database/repositories/tasks';
 import { addDays } from '@/lib/domain/dates';
 import type { Task } from '@/lib/domain/tasks/task';
-import { buildTask } from '@test/builders';
+import { buildTask, TEST_TODAY } from '@test/builders';
 import type { TestSetup } from '@test/createTestContext';
 import { renderApp, simulateForeground } from '@test/renderApp';
 import { buildAwayRows, buildFinishedTask, MIA_ROW } from '@test/taskBuilders';
@@ -109,7 +109,7 @@ describe('completing', () => {
     await press('Water plants', 'checkbox');
     await press('Water plants', 'checkbox');
 
-    expect(await listOpenEntries(database)).toMatchObject([{ dueDate: '2027-01-11' }]);
+    expect(await listOpenEntries(database, TEST_TODAY)).toMatchObject([{ dueDate: '2027-01-11' }]);
   });
 
   it('completes two tasks that are ticked in quick succession', async () => {
@@ -118,7 +118,7 @@ describe('completing', () => {
     await press('Water plants', 'checkbox');
     await press('Call', 'checkbox');
 
-    expect(await listOpenEntries(database)).toEqual([]);
+    expect(await listOpenEntries(database, TEST_TODAY)).toEqual([]);
   });
 
   it('restores the due date when the occurrence is unticked', async () => {
@@ -129,7 +129,7 @@ describe('completing', () => {
     await user.press(screen.getByRole('checkbox', { checked: true }));
     await waitForUnfreeze();
 
-    expect(await listOpenEntries(database)).toMatchObject([{ dueDate: '2027-01-15' }]);
+    expect(await listOpenEntries(database, TEST_TODAY)).toMatchObject([{ dueDate: '2027-01-15' }]);
   });
 
   it('shows a failed write and leaves the task unticked', async () => {
@@ -156,7 +156,7 @@ describe('a daily chore due 1 March, on 8 March', () => {
 
     await press(`${actionName} Water plants`);
 
-    expect(await listOpenEntries(database)).toMatchObject([{ dueDate }]);
+    expect(await listOpenEntries(database, TEST_TODAY)).toMatchObject([{ dueDate }]);
   });
 
   it.each([
@@ -169,7 +169,7 @@ describe('a daily chore due 1 March, on 8 March', () => {
 
     await press('Undo');
 
-    expect(await listOpenEntries(database)).toMatchObject([{ dueDate: '2027-03-01' }]);
+    expect(await listOpenEntries(database, TEST_TODAY)).toMatchObject([{ dueDate: '2027-03-01' }]);
   });
 });
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { ListGroup } from '@/components/GroupedList';
+import { useCoparent } from '@/hooks/useCoparent';
 import type { LocalNow } from '@/lib/domain/tasks/task';
 import {
   groupEntries,
@@ -16,13 +17,22 @@ import { useLocalNow } from '../useLocalNow';
 import { useReminderAccess } from '../useReminderAccess';
 import { useTaskRows } from '../useTaskRows';
 
-function createListGroups(entries: TaskEntry[], now: LocalNow): ListGroup<TaskEntry>[] {
-  const { overdue, today, upcoming, undated } = groupEntries(entries, now);
+function createListGroups(
+  entries: TaskEntry[],
+  now: LocalNow,
+  coparentName = 'their other parent',
+): ListGroup<TaskEntry>[] {
+  const { overdue, today, away, upcoming, undated } = groupEntries(entries, now);
   const doneCount = today.filter(({ isDone }) => isDone).length;
   const progress = `${doneCount} of ${today.length} done`;
   return [
     { key: 'overdue', header: { title: 'Overdue', titleColor: 'danger' }, items: overdue },
     { key: 'today', header: { title: 'Today', detail: progress }, items: today },
+    {
+      key: 'away',
+      header: { title: `With ${coparentName} today`, detail: 'Not due' },
+      items: away,
+    },
     { key: 'upcoming', header: { title: 'Upcoming' }, items: upcoming },
     { key: 'undated', header: { title: 'Anytime' }, items: undated },
   ];
@@ -34,6 +44,7 @@ export function useTasksController() {
   const listQuery = useGetTaskListQuery(now.today);
   const { people = [], entries: currentEntries = [] } = listQuery.data ?? {};
   const { entries, getRowProps } = useTaskRows(currentEntries);
+  const coparent = useCoparent();
   const reminderAccess = useReminderAccess();
   const [chosenFilter, setChosenFilter] = useState<TaskFilter>({ type: 'all' });
 
@@ -55,7 +66,7 @@ export function useTasksController() {
 
   return {
     listQuery,
-    groups: createListGroups(matchingEntries, now),
+    groups: createListGroups(matchingEntries, now, coparent?.name),
     getRowProps,
     filterChips: { filter, people, overdueCount, onChange: setChosenFilter },
     bannerAccess: isBannerShown ? reminderAccess : null,

@@ -7,21 +7,24 @@ import { Text } from '@/components/Text';
 import { useInlineAction } from '@/hooks/useInlineAction';
 import { useDateFormatter } from '@/hooks/useSettings';
 import { getLocalDate } from '@/lib/domain/dates';
-import { canCatchUp, isOverdue, type Task } from '@/lib/domain/tasks/task';
+import { canCatchUp, type Task } from '@/lib/domain/tasks/task';
+import { isEntryOverdue, type TaskEntry } from '@/lib/domain/tasks/taskList';
 
 import { useLocalNow } from '../../useLocalNow';
 import { useTaskActions } from '../../useTaskActions';
 import { styles } from './style';
 
 interface OccurrenceActionsProps {
-  task: Task;
+  entry: TaskEntry;
   /** The actions close the editor, so they are disabled while that would lose edits. */
   hasUnsavedEdits: boolean;
   onApplied: () => void;
 }
 
-export function OccurrenceActions({ task, hasUnsavedEdits, onApplied }: OccurrenceActionsProps) {
+export function OccurrenceActions({ entry, hasUnsavedEdits, onApplied }: OccurrenceActionsProps) {
+  const { task } = entry;
   const now = useLocalNow();
+  const isOverdue = isEntryOverdue(entry, now);
   const { formatDate } = useDateFormatter();
   const actions = useTaskActions();
   const isAppliedRef = useRef(false);
@@ -38,20 +41,22 @@ export function OccurrenceActions({ task, hasUnsavedEdits, onApplied }: Occurren
       return `Finished ${formatDate(getLocalDate(new Date(task.completedAt)), 'shortWithYear')}`;
     }
     if (task.dueDate === null) return 'No due date';
-    return `${isOverdue(task, now) ? 'Was due' : 'Due'} ${formatDate(task.dueDate, 'long')}`;
+    const dateText = formatDate(task.dueDate, 'long');
+    if (entry.isAway) return `Not due ${dateText}, while ${entry.assignee.name} is away`;
+    return `${isOverdue ? 'Was due' : 'Due'} ${dateText}`;
   }
 
   const reopenTask = () => actions.reopen({ taskId: task.id, completionId: null });
   const buttons = [
     task.status === 'done' && { label: 'Reopen', applyAction: reopenTask },
     task.status === 'open' && { label: 'Mark done', applyAction: actions.complete },
-    task.repeat !== 'none' && { label: 'Skip', applyAction: actions.skip },
+    task.repeat !== 'none' && !entry.isAway && { label: 'Skip', applyAction: actions.skip },
     canCatchUp(task, now.today) && { label: 'Catch up', applyAction: actions.catchUp },
   ].filter((button) => button !== false);
 
   return (
     <Card>
-      <Text variant="label" color={isOverdue(task, now) ? 'danger' : 'textSecondary'}>
+      <Text variant="label" color={isOverdue ? 'danger' : 'textSecondary'}>
         {describeStatus()}
       </Text>
       <Row wraps>
