@@ -83,6 +83,15 @@ describe('reader', () => {
     expect(screen.getByDisplayValue(/• Food coloring/)).toBeOnTheScreen();
   });
 
+  it('confirms a task that was added from a home guide', async () => {
+    const { press } = await openArticle('running-toilet');
+    await press('Add as a task');
+
+    await press('Save task');
+
+    expect(await screen.findByText('Added to your tasks')).toBeOnTheScreen();
+  });
+
   it('opens the next article', async () => {
     const { press } = await openArticle('running-toilet');
 

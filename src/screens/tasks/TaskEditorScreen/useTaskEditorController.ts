@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import type { Deletion } from '@/components/EditorScreen';
 import { useToday } from '@/hooks/useClock';
 import { useEditor } from '@/hooks/useEditor';
+import { useToast } from '@/hooks/useToast';
 import type { IsoDate } from '@/lib/domain/dates';
 import type { Person } from '@/lib/domain/people';
 import { taskDraftSchema, type Task, type TaskDraft } from '@/lib/domain/tasks/task';
@@ -38,17 +39,23 @@ function getInitialDraft({ task, people, prefill }: TaskEditorInput, today: IsoD
 }
 
 export function useTaskEditorController(input: TaskEditorInput) {
-  const { task } = input;
+  const { task, prefill } = input;
   const today = useToday();
+  const showToast = useToast();
   const [addTask] = useAddTaskMutation();
   const [updateTask] = useUpdateTaskMutation();
   const [deleteTask] = useDeleteTaskMutation();
 
+  async function createTask(draft: TaskDraft) {
+    await addTask(draft).unwrap();
+    // A screen that prefills the title, such as a guide, has no list that would show the new task.
+    if (prefill?.title) showToast({ message: 'Added to your tasks' });
+  }
+
   const editor = useEditor({
     schema: taskDraftSchema,
     defaultValues: getInitialDraft(input, today),
-    save: (draft) =>
-      task ? updateTask({ taskId: task.id, draft }).unwrap() : addTask(draft).unwrap(),
+    save: (draft) => (task ? updateTask({ taskId: task.id, draft }).unwrap() : createTask(draft)),
   });
 
   if (!task) return { editor, deletion: undefined };

@@ -47,7 +47,7 @@ function StepNumber({ value }: { value: number }) {
   const styles = useStyles();
   return (
     <View style={styles.stepNumber}>
-      <Text variant="label" color="onAccent" isTabular>
+      <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.3} isTabular>
         {value}
       </Text>
     </View>

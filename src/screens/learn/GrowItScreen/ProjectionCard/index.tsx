@@ -14,6 +14,9 @@ import type { ColorName } from '@/lib/theme';
 import { ContributionsKey, GrowthChart } from '../GrowthChart';
 import { styles } from './style';
 
+// The largest total still fits on one line of a 320 pt screen.
+const MAX_TOTAL_FONT_SCALE = 1.4;
+
 const PLACEHOLDER_TEXTS = {
   caption: 'Check the numbers',
   balance: '—',
@@ -48,12 +51,12 @@ function Total({ label, chartKey, amount, color }: TotalProps) {
   return (
     <View accessible style={styles.total}>
       <Row>
-        <Text variant="caption" color="textSecondary">
+        {chartKey}
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE}>
           {label}
         </Text>
-        {chartKey}
       </Row>
-      <Text variant="rowTitle" color={color} maxFontSizeMultiplier={1.4} isTabular>
+      <Text variant="rowTitle" color={color} maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE} isTabular>
         {amount}
       </Text>
     </View>
@@ -74,7 +77,11 @@ export function ProjectionCard({ plan }: { plan: GrowthPlan | null }) {
       </View>
       <GrowthChart plan={plan} summary={texts.chartSummary} />
       <Row wraps gap="md">
-        <Total label="You put in" chartKey={<ContributionsKey />} amount={texts.contributed} />
+        <Total
+          label="You put in"
+          chartKey={plan && <ContributionsKey />}
+          amount={texts.contributed}
+        />
         <Total
           label="Growth"
           amount={texts.growth}
