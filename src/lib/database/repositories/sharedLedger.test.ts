@@ -4,17 +4,21 @@ import fc from 'fast-check';
 
 import { addDays } from '@/lib/domain/dates';
 import { buildChild, buildExpense, TEST_TODAY } from '@test/builders';
-import { buildCoparent, buildEvenSplit, buildPayment, EVEN_SPLIT } from '@test/coparentingBuilders';
+import {
+  buildCoparent,
+  buildEvenSplit,
+  buildPayment,
+  EVEN_SPLIT,
+  LOGGED_PAYMENT,
+} from '@test/coparentingBuilders';
 import { dumpDatabase } from '@test/databaseContents';
-import { addFailureInjection } from '@test/failureInjection';
-import { createTestDatabase, openSqliteConnection } from '@test/sqlite';
+import { createTestDatabase } from '@test/sqlite';
 
-import type { Database } from '../schema';
 import { deleteAllRows } from '../tables';
 import { getCoparentCost, saveCoparentCost } from './coparentCosts';
-import { deletePayment, getPayment, savePayment } from './coparentPayments';
-import { deleteExpense, insertExpense, updateExpense } from './expenses';
-import { getExpenseSplit, saveExpenseSplit, updateLinkedPayment } from './expenseSplits';
+import { savePayment } from './coparentPayments';
+import { deleteExpense, insertExpense } from './expenses';
+import { getExpenseSplit, saveExpenseSplit } from './expenseSplits';
 import { raiseAmountFractionDigits } from './household';
 import { deleteChild } from './people';
 import { getBalance, getOwedBack, getStatement, listLedgerEntries } from './sharedLedger';
@@ -23,23 +27,11 @@ const FIRST_PAGE = { offset: 0, limit: 50 };
 const JANUARY = { fromDate: '2027-01-01', toDate: '2027-01-31' };
 const RECORD = { date: TEST_TODAY, note: '', createdAt: '2027-01-15T12:00:00.000Z' };
 const COPARENT_COST = { ...RECORD, id: 'cost', amount: 301, split: EVEN_SPLIT };
-const LOGGED_PAYMENT: Parameters<typeof savePayment>[1] = {
-  ...RECORD,
-  id: 'payment',
-  direction: 'sent',
-  amount: 2500,
-  expenseCategoryId: 'kids',
-  newExpense: { id: 'paymentExpense', note: 'Payment to Sam' },
-};
 
 const shoes = buildExpense({ amount: 1001, note: 'Shoes' });
 
 function createSplitDatabase() {
   return createTestDatabase({ expense: [shoes], expenseSplit: [buildEvenSplit(shoes)] });
-}
-
-function listExpenses(database: Database) {
-  return database.selectFrom('expense').selectAll().execute();
 }
 
 describe('balance', () => {
@@ -152,71 +144,6 @@ describe('ledger and statement', () => {
       }),
       { seed: 1 },
     );
-  });
-});
-
-describe('a payment that is logged as an expense', () => {
-  let database: Database;
-
-  beforeEach(async () => {
-    database = await createTestDatabase();
-    await savePayment(database, LOGGED_PAYMENT);
-  });
-
-  it('counts once in the balance', async () => {
-    expect(await getBalance(database)).toBe(2500);
-  });
-
-  it('updates its expense when it is edited', async () => {
-    const changes = { amount: 900, date: '2027-01-02' };
-
-    await savePayment(database, { ...LOGGED_PAYMENT, ...changes, expenseCategoryId: 'health' });
-
-    expect(await listExpenses(database)).toMatchObject([{ ...changes, categoryId: 'health' }]);
-  });
-
-  it('deletes its expense when it is no longer logged', async () => {
-    await savePayment(database, { ...LOGGED_PAYMENT, expenseCategoryId: null });
-
-    expect(await listExpenses(database)).toEqual([]);
-  });
-
-  it('deletes its expense when it is deleted', async () => {
-    await deletePayment(database, LOGGED_PAYMENT.id);
-
-    expect(await listExpenses(database)).toEqual([]);
-  });
-
-  it('takes the amount and date of its edited expense, but not the note', async () => {
-    const changes = { amount: 900, date: '2027-01-02' };
-    await updateExpense(database, buildExpense({ ...changes, id: 'paymentExpense', note: 'Late' }));
-
-    await updateLinkedPayment(database, 'paymentExpense');
-
-    expect(await getPayment(database, LOGGED_PAYMENT.id)).toMatchObject({ ...changes, note: '' });
-  });
-
-  it('remains when its expense is deleted', async () => {
-    await deleteExpense(database, 'paymentExpense');
-
-    expect(await getPayment(database, LOGGED_PAYMENT.id)).toMatchObject({
-      amount: 2500,
-      expenseCategoryId: null,
-    });
-  });
-
-  it('is written together with its expense or not at all', async () => {
-    const { connection, failEachStatement } = addFailureInjection(openSqliteConnection());
-    const failingDatabase = await createTestDatabase({}, connection);
-    const initialState = await dumpDatabase(failingDatabase);
-
-    const states = await failEachStatement(
-      () => savePayment(failingDatabase, LOGGED_PAYMENT),
-      () => dumpDatabase(failingDatabase),
-    );
-
-    expect(states.length).toBeGreaterThan(3);
-    expect(states).toEqual(states.map(() => initialState));
   });
 });
 

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '@/components/EmptyState';
 import { GroupedList, type ListGroup } from '@/components/GroupedList';
 import { QueryView } from '@/components/QueryView';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useDateFormatter } from '@/hooks/useSettings';
 import type { Coparent } from '@/lib/domain/coparenting/coparent';
 import type { LedgerEntry } from '@/lib/domain/coparenting/ledger';
@@ -39,28 +40,31 @@ export function LedgerSection({ coparent }: { coparent: Coparent }) {
 
   return (
     <QueryView query={ledgerQuery} skeleton={[182, 320]}>
-      {({ pages }) => (
-        <GroupedList
-          groups={groupByMonth(pages.flatMap(({ entries }) => entries))}
-          getItemKey={({ id }) => id}
-          renderItem={(entry) => (
-            <LedgerRow
-              entry={entry}
-              coparentName={coparent.name}
-              onPress={() => openEntry(entry)}
-            />
-          )}
-          onEndReached={() => ledgerQuery.hasNextPage && void ledgerQuery.fetchNextPage()}
-          ListHeaderComponent={<BalanceCard coparent={coparent} balance={pages[0]?.balance ?? 0} />}
-          ListEmptyComponent={
+      {({ pages }) =>
+        !pages[0]?.entries.length ? (
+          <ScrollContent>
             <EmptyState
               icon="receipt-outline"
               title="No shared costs yet"
               message={`Add something that you or ${coparent.name} paid for to start the balance.`}
             />
-          }
-        />
-      )}
+          </ScrollContent>
+        ) : (
+          <GroupedList
+            groups={groupByMonth(pages.flatMap(({ entries }) => entries))}
+            getItemKey={({ id }) => id}
+            renderItem={(entry) => (
+              <LedgerRow
+                entry={entry}
+                coparentName={coparent.name}
+                onPress={() => openEntry(entry)}
+              />
+            )}
+            onEndReached={() => ledgerQuery.hasNextPage && void ledgerQuery.fetchNextPage()}
+            ListHeaderComponent={<BalanceCard coparent={coparent} balance={pages[0].balance} />}
+          />
+        )
+      }
     </QueryView>
   );
 }

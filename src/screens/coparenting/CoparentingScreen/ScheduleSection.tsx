@@ -15,7 +15,7 @@ import { findPattern, type ParentingPattern } from '@/lib/domain/coparenting/sch
 import type { NightSwap } from '@/lib/domain/coparenting/swaps';
 import { getMonth, type IsoDate } from '@/lib/domain/dates';
 import { palette } from '@/lib/theme/appearances';
-import { useGetMonthScheduleQuery } from '@/store/parentingSchedule';
+import { useGetMonthScheduleQuery, useGetParentingStatusQuery } from '@/store/parentingSchedule';
 
 import { ParentingStatusRow } from '../ParentingStatusRow';
 import { ScheduleCalendar } from '../ScheduleCalendar';
@@ -42,6 +42,7 @@ export function ScheduleSection({ coparent }: { coparent: Coparent }) {
   const [requestedMonth, setRequestedMonth] = useState(getMonth(today));
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const scheduleQuery = useGetMonthScheduleQuery(requestedMonth);
+  const { data: status } = useGetParentingStatusQuery(today);
   const patternSummary = usePatternSummary(scheduleQuery.data?.schedule.patterns ?? []);
 
   function openPatternEditor() {
@@ -71,6 +72,7 @@ export function ScheduleSection({ coparent }: { coparent: Coparent }) {
           );
         }
         const fromDate = startDate > today ? startDate : today;
+        const assignment = status?.type === 'home' ? 'away' : 'home';
         return (
           <ScrollContent>
             <ParentingStatusRow coparentName={coparent.name} />
@@ -88,7 +90,7 @@ export function ScheduleSection({ coparent }: { coparent: Coparent }) {
                 leading={<IconTile icon="swap-horizontal" color={palette.amber} />}
                 hasChevron
                 onPress={() =>
-                  openSwapEditor({ fromDate, toDate: fromDate, assignment: 'home' }, startDate)
+                  openSwapEditor({ fromDate, toDate: fromDate, assignment }, startDate)
                 }
               />
               <ListRow

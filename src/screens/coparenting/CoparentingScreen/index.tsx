@@ -28,7 +28,7 @@ export function CoparentingScreen({ navigation, route }: StackScreenProps<'Copar
   if (coparent === undefined) {
     return (
       <Screen header={<StackHeader title={TITLE} />}>
-        <QueryView query={coparentQuery} skeleton={[52, 64, 380]}>
+        <QueryView query={coparentQuery} skeleton={[64, 400, 126]}>
           {() => null}
         </QueryView>
       </Screen>
