@@ -40,6 +40,8 @@ test('setup with a schedule tells Home where the children are', async ({ app, pa
   await app.press('Continue');
   await app.press(/^2-2-5-5/, 'radio');
   await app.press('Save schedule');
+  // The editor's preview shows the same night count, so only this row proves that the save ended.
+  await expect(app.getControl('Change pattern, 2-2-5-5')).toBeVisible();
   await expect(app.getText('9 nights with Sam')).toBeVisible();
 
   await page.reload();
@@ -58,6 +60,23 @@ test('a swapped night is marked on the meals calendar', async ({ app }) => {
   await app.press('Meals', 'tab');
 
   await expect(app.getControl(/^Saturday, January 16, .*kids with Sam$/)).toBeVisible();
+});
+
+test('a child’s chore is due on the day of a handover, with nothing to catch up', async ({
+  app,
+  page,
+}) => {
+  await app.open({ household: 'coparenting', now: '2027-01-13T09:41' });
+
+  await app.updateOptions({ now: '2027-01-15T09:41' });
+  await page.reload();
+  await app.press('Tasks', 'tab');
+  await app.press('Feed the cat', 'checkbox');
+  await app.press('Chore chart');
+
+  await expect(
+    page.getByRole('img', { name: /^Feed the cat: .*Wednesday away, Thursday away, Friday done/ }),
+  ).toBeVisible();
 });
 
 test('splitting an expense gives the odd cent to the payer', async ({ app }) => {
