@@ -12,6 +12,11 @@ function scrollToNotes(app: AppDriver) {
   return app.page.getByLabel('Notes').focus();
 }
 
+async function completeCatChore(app: AppDriver) {
+  await app.press('Feed the cat', 'checkbox');
+  await app.getText('2 of 3 done').waitFor();
+}
+
 defineScenes('tasks', {
   list: LIST,
   'list-empty': { ...LIST, household: 'empty' },
@@ -19,14 +24,17 @@ defineScenes('tasks', {
   'list-error': { ...LIST, databaseFault: 'failedReads' },
   'list-stress': { ...LIST, household: 'stress' },
   'list-away-day': { ...LIST, household: 'coparenting', now: '2027-01-13T09:41' },
+  'list-away-upcoming': {
+    ...LIST,
+    household: 'coparenting',
+    now: '2027-01-12T09:41',
+    prepare: completeCatChore,
+  },
   'list-denied': { ...LIST, notificationPermission: 'denied' },
   'list-not-asked': { ...LIST, notificationPermission: 'undetermined' },
   'list-completed': {
     ...LIST,
-    async prepare(app) {
-      await app.press('Feed the cat', 'checkbox');
-      await app.getText('2 of 3 done').waitFor();
-    },
+    prepare: completeCatChore,
   },
   'list-nothing-overdue': {
     ...LIST,
@@ -36,7 +44,7 @@ defineScenes('tasks', {
       await app.getText('Nothing overdue').waitFor();
     },
   },
-  home: { prepare: (app) => app.getControl('Call the dentist', 'checkbox').focus() },
+  home: { prepare: (app) => app.getControl('Pack the soccer bag', 'checkbox').focus() },
   'home-empty': { household: 'empty' },
   'editor-new': NEW_TASK,
   'editor-invalid': { ...NEW_TASK, prepare: (app) => app.press('Save task') },

@@ -51,7 +51,10 @@ export function createTaskEntry(task: Task, assignee: Person): TaskEntry {
 export function sortByDueTime(entries: readonly TaskEntry[]): TaskEntry[] {
   const getSortKey = ({ task }: TaskEntry) =>
     `${task.dueDate ?? '9999-99-99'} ${task.dueTime ?? '24:00'} ${task.createdAt}`;
-  return [...entries].sort((first, second) => getSortKey(first).localeCompare(getSortKey(second)));
+  return [...entries].sort((first, second) => {
+    const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
+    return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+  });
 }
 
 export function isEntryOverdue(entry: TaskEntry, now: LocalNow): boolean {

@@ -29,7 +29,7 @@ export function FinishedTasksScreen() {
             <GroupedList
               groups={groups}
               getItemKey={(entry) => entry.key}
-              renderItem={(entry) => <TaskRow {...getRowProps(entry)} />}
+              renderItem={(entry) => <TaskRow showsToday {...getRowProps(entry)} />}
               onEndReached={() => finishedQuery.hasNextPage && void finishedQuery.fetchNextPage()}
             />
           ) : (

@@ -27,29 +27,32 @@ export interface TaskRowProps {
   onToggle: () => void;
   onSkip: () => void;
   onCatchUp: () => void;
+  /** For a list whose headings do not already say "Today". */
+  showsToday?: boolean;
 }
 
-function describeDueTime({ task, dueDate }: TaskEntry, today: IsoDate, formatter: DateFormatter) {
-  if (dueDate === null) return { dueLabel: '', dueText: '' };
-  const dateText = formatter.formatRelativeDate(dueDate, today);
-  const timeText = task.dueTime === null ? '' : formatter.formatTime(task.dueTime);
-  const dueLabel = timeText ? `${dateText}, ${timeText}` : dateText;
-  // The row's heading already says "Today", but a screen reader reads the row alone.
-  return { dueLabel, dueText: dueDate === today ? timeText : dueLabel };
+function formatDueParts({ task, dueDate }: TaskEntry, today: IsoDate, formatter: DateFormatter) {
+  return {
+    dateText: dueDate === null ? '' : formatter.formatRelativeDate(dueDate, today),
+    timeText: task.dueTime === null ? '' : formatter.formatTime(task.dueTime),
+  };
 }
 
 export function TaskRow(props: TaskRowProps) {
-  const { entry, isChecked, isLocked, onOpen, onToggle, onSkip, onCatchUp } = props;
+  const { entry, isChecked, isLocked, onOpen, onToggle, onSkip, onCatchUp, showsToday } = props;
   const { task, assignee } = entry;
   const now = useLocalNow();
-  const { dueLabel, dueText } = describeDueTime(entry, now.today, useDateFormatter());
+  const { dateText, timeText } = formatDueParts(entry, now.today, useDateFormatter());
+  const isDateShown = showsToday || entry.dueDate !== now.today;
+  const dueText = [isDateShown && dateText, timeText].filter(Boolean).join(', ');
   const isOverdue = isEntryOverdue(entry, now);
   const repeatLabel = task.repeat === 'none' ? null : REPEAT_LABELS[task.repeat];
   const hasReminder = task.reminderMinutes !== null && !entry.isDone && !entry.isAway;
   const labelParts = [
     task.title,
     assignee.name,
-    dueLabel,
+    dateText,
+    timeText,
     isOverdue && 'overdue',
     entry.isAway && 'away day, not due',
     repeatLabel,

@@ -236,6 +236,6 @@ describe('Home', () => {
   it('counts the tasks that do not fit', async () => {
     await renderApp({ rows: { task: Array.from({ length: 6 }, () => buildTask()) } });
 
-    expect(await screen.findByRole('button', { name: '2 more to do' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: '3 more to do' })).toBeOnTheScreen();
   });
 });

@@ -47,6 +47,7 @@ export function TasksScreen() {
       />
     </>
   );
+  const addButton = { label: 'Task', 'aria-label': 'Add task', onPress: openNewTask };
   const banner = bannerAccess && <ReminderBanner {...bannerAccess} />;
   const finishedTasksLink = (
     <Button
@@ -61,7 +62,7 @@ export function TasksScreen() {
   return (
     <Screen
       header={<TabHeader title="Tasks" actions={headerButtons} />}
-      floatingButton={{ label: 'Task', 'aria-label': 'Add task', onPress: openNewTask }}
+      floatingButton={listQuery.isError ? undefined : addButton}
     >
       <FilterChips {...filterChips} />
       <QueryView query={listQuery} skeleton={[96, 220, 160]}>

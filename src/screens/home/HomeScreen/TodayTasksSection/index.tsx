@@ -11,7 +11,7 @@ import { useLocalNow } from '@/screens/tasks/useLocalNow';
 import { useTaskRows } from '@/screens/tasks/useTaskRows';
 import { useGetTaskListQuery } from '@/store/tasks';
 
-const MAX_ROW_COUNT = 4;
+const MAX_ROW_COUNT = 3;
 
 export function TodayTasksSection() {
   const navigation = useNavigation();
