@@ -43,6 +43,15 @@ it.each([
 ])('matches the derived foods of %s', expectAllToMatch);
 
 it.each([
+  ['dairy', 'Cheez-Its | Kraft singles | cacio e pepe | Italian breadcrumbs'],
+  ['egg', 'Hellmann’s | angel food | blue cheese dressing | fresh linguine'],
+  ['peanuts', 'Skippy | Jif | Butterfinger'],
+  ['wheat', 'Shake ’n Bake | toasties | momos | Kikkoman'],
+  ['fish', 'Lea & Perrins | green goddess dressing'],
+  ['sesame', 'hummous | baba ganouj | zahtar'],
+])('matches the brands and regional names of %s', expectAllToMatch);
+
+it.each([
   ['dairy', 'coconut milk | creamy peanut butter | cream of tartar | butter beans | cake flour'],
   ['egg', 'eggplant | flax egg | rice noodles | veggies'],
   ['gluten', 'buckwheat | rice flour | corn tortillas | spaghetti squash | ginger ale'],

@@ -23,7 +23,8 @@ const CHEESES = `
   bel paese, brillat savarin, saint marcellin, banon, valencay, crottin, fourme, ossau, garrotxa,
   sbrinz, kashkaval, akkawi, mexican blend, quesillo, chaource, langres, livarot, maroilles,
   pont leveque, nectaire, abondance, brebis, caciotta, crescenza, castelmagno, tetilla, roncal,
-  valdeon, chihuahua, kashar, anthotyro, danbo, harzer, yarg`;
+  valdeon, chihuahua, kashar, anthotyro, danbo, harzer, yarg, cheez*, mozz, cacio, oaxacan,
+  gournay, dairylea, kraft single, twarog, chhena`;
 
 const MILK_PRODUCTS = `
   *milk*, *butter*, *cream*, creme, crema, *yogurt*, *yoghurt*, yogourt, froyo, skyr, kefir,
@@ -33,21 +34,23 @@ const MILK_PRODUCTS = `
   gelato, kulfi, sherbet, semifreddo, parfait, kheer, eggnog, cappuccino, baileys, horlicks,
   ovaltine, protein powder, smoothie, infant formula, baby formula, kajmak, niter kibbeh, smen,
   tortoni, trahana, plugra, lurpak, kerrygold, land o lakes, carnation, elmlea, yakult, nesquik,
-  milo, coffee mate, angel delight`;
+  milo, coffee mate, angel delight, kashk, kishk, shrikhand, fage, chobani`;
 
 const SWEETS = `
   chocolate, choc, ganache, fudge, caramel, toffee, nougat, praline, nutella, gianduja, frosting,
   icing, hot cocoa, cocoa mix, candy bar, m m, snickers, hershey, cadbury, heath bar, kit kat,
   twix, mars bar, milky way, smarties, malteser, reeses, toblerone, shortbread, shortcrust,
   digestive, crumble, streusel, flapjack, pie crust, pie shell, tart shell, pate brisee,
-  pate sucree, pate sablee`;
+  pate sucree, pate sablee, rasgulla, gulab jamun, barfi, burfi`;
 
 const SAUCES_AND_DISHES = `
   pesto, alfredo, bechamel, mornay, white sauce, hollandaise, bearnaise, roux, veloute,
   vodka sauce, ranch, caesar, green goddess, tzatziki, raita, korma, tikka masala, makhani,
   stroganoff, bisque, chowder, gratin, dauphinoise, scalloped potato, mashed potato,
   instant potato, risotto, moussaka, spanakopita, pizza, calzone, nacho, garlic bread, crouton,
-  frittata, buffalo sauce, mortadella, newburg, creamy dressing, tarte, galette, paratha`;
+  frittata, buffalo sauce, mortadella, newburg, creamy dressing, tarte, galette, paratha,
+  tikka sauce, italian breadcrumb, seasoned breadcrumb, soda bread, cheeto, dorito,
+  goldfish cracker`;
 
 const PLANT_MILKS = `
   almond, cashew, coconut, flax, hazelnut, hemp, macadamia, nut, oat, pea, plant, rice, soy, soya,

@@ -11,18 +11,20 @@ import {
 const EGG_DISHES = `
   egg*, yolk, huevo, oeuf, tamago*, omelet, omelette, frittata, shakshuka, strata, benedict,
   spanish tortilla, fried rice, pad thai, avgolemono, hollandaise, bearnaise, mousseline, tempura,
-  quorn, surimi, imitation crab, crab stick, matzo ball, latke`;
+  quorn, surimi, imitation crab, crab stick, matzo ball, latke, chawanmushi, okonomiyaki, migas,
+  menemen, ajitama, croque madame, toad in the hole, matzo brei, deviled, devilled`;
 
 const DESSERTS = `
   meringue, pavlova, macaron, macaroon, amaretti, dacquoise, custard, flan, pudding, mousse,
   creme brulee, creme caramel, creme anglaise, creme patissiere, zabaglione, zabaione, sabayon,
   lemon curd, lime curd, orange curd, fruit curd, ice cream, gelato, semifreddo, nougat, torrone,
-  turron, marzipan, marshmallow fluff, marshmallow creme, marshmallow cream, royal icing, advocaat`;
+  turron, marzipan, marshmallow fluff, marshmallow creme, marshmallow cream, royal icing,
+  advocaat, angel food, eton mess, de nata, kaya`;
 
 const EGG_DOUGHS = `
   challah, noodle, fresh pasta, pasta dough, pasta sheet, tagliatelle, tagliolini, pappardelle,
   fettuccine, fettucine, lo mein, chow mein, ramen, wonton, won ton, dumpling, pate sucree,
-  pate sablee`;
+  pate sablee, fresh linguine, fresh spaghetti, hokkien, spring roll`;
 
 export const EGG: Allergen = {
   names: 'egg, yolk',

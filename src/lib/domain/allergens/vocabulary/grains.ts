@@ -27,7 +27,9 @@ const BREADS = `
   pie shell, pate brisee, pate sucree, pate sablee, crumble, streusel, pizza, calzone, sandwich,
   panini, burrito, quesadilla, empanada, samosa, pasty, ice cream cone, pain de mie,
   pain de campagne, levain, poolish, biga, starter, kaiser, bloomer, stottie, bolillo, hoagie,
-  hoagy, hallah, farfel, wrapper, tarte, galette, vol au vent, khubz, barbari, kulcha`;
+  hoagy, hallah, farfel, wrapper, tarte, galette, vol au vent, khubz, barbari, kulcha, toastie,
+  lahmacun, manakish, taralli, friselle, shokupan, mantou, bhatura, torta, cruffin, chimichanga,
+  pirozhki, knish, borek, yufka, stroopwafel`;
 
 const PASTAS = `
   pasta, spaghetti*, linguine, linguini, fettuccine, fettucine, fettuccini, tagliatelle,
@@ -40,14 +42,15 @@ const PASTAS = `
   mafaldine, malloreddus, lumache, lumaconi, conchiglioni, pici, anelli, rotelle, cellentani,
   calamarata, maccheroni, ptitim, mein, chifferi, fusilloni, sedani, maltagliati, corzetti,
   busiate, filini, stortini, gigli, reginette, jumbo shell, small shell, medium shell, *noodle,
-  udon, soba, somen, ramen, lo mein, chow mein, wonton, won ton, gyoza, dumpling, potsticker, bao`;
+  udon, soba, somen, ramen, lo mein, chow mein, wonton, won ton, gyoza, dumpling, potsticker, bao,
+  momo, hokkien, ramyeon, ramyun, farfalline, fregula, moghrabieh, maftoul, sevai`;
 
 const OTHER_WHEAT_FOODS = `
   beer, ale, lager, stout, porter, pilsner, malt*, bechamel, mornay, white sauce, veloute,
   condensed soup, soup mix, cream of mushroom, cream of chicken, cream of celery, tempura,
   falafel, fried onion, crispy onion, onion ring, licorice, liquorice, black pudding, haggis,
   suet, guinness, budweiser, demi glace, trahana, twix, kit kat, malteser, cheerio, shreddies,
-  grape nut, hing, asafoetida, asafetida`;
+  grape nut, hing, asafoetida, asafetida, shake n bake, cheez it, kishk, dalia, upma`;
 
 const WHEAT_FOODS = [
   FLOURS_AND_CEREALS,
@@ -102,7 +105,7 @@ export const GLUTEN: Allergen = {
   foods: `
     ${WHEAT_FOODS}, ${WHEAT_SPECIES}, oat, oatmeal, oatmilk, porridge, flapjack, worcestershire,
     marmite, vegemite, brewers yeast, yeast extract, brown sauce, ovaltine, horlicks, corn flake,
-    rice krispies, mixed grain, whole grain`,
+    rice krispies, mixed grain, whole grain, ryvita, orzotto, barleycorn, mugicha, kvass`,
   freeFromLabels: 'gluten free, grain free',
   substitutes: GRAIN_SUBSTITUTES,
   falsePositives: `${GRAIN_FALSE_POSITIVES}, whole grain mustard`,

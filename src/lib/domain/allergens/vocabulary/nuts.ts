@@ -11,7 +11,8 @@ export const PEANUT: Allergen = {
   foods: `
     ${MIXED_NUT_FOODS}, satay, sate, gado gado, kung pao, pad thai, massaman, dan dan, bamba, pb,
     pb 2, pbj, reeses, snickers, m m, cracker jack, chili crisp, chilli crisp, salsa macha,
-    mandelona, pipian, suya, kare kare, maafe`,
+    mandelona, pipian, suya, kare kare, maafe, skippy, jif, nutter butter, butterfinger,
+    baby ruth, kacang, pecel, chikki, moongphali, bang bang sauce, chili crunch`,
   freeFromLabels: 'peanut free, nut free',
   falsePositives: `
     tree nut, pine nut, brazil nut, cashew nut, macadamia nut, pecan nut, pistachio nut,
@@ -24,13 +25,14 @@ export const TREE_NUT: Allergen = {
     almond*, cashew*, walnut*, pecan*, pistachio*, hazelnut*, macadamia*, filbert, cobnut,
     brazil nut, brazils, pine nut, pine kernel, pignoli*, pinoli, pinon, chestnut, marron,
     hickory nut, beechnut, candlenut, kukui, pili nut, ginkgo, shea nut, marcona, amande,
-    noisette, badam, kaju`,
+    noisette, badam, kaju, almendra, nueces, nocciola, mandel`,
   foods: `
     ${MIXED_NUT_FOODS}, marzipan, frangipane, amaretti, amaretto, frangelico, nocino, orgeat,
     nutella, gianduja, ferrero, macaron, macaroon, financier, dacquoise, florentine, biscotti,
     cantucci, baklava, turron, torrone, panforte, stollen, fruitcake, bakewell, linzer, mincemeat,
     pesto, romesco, muhammara, picada, korma, pasanda, waldorf, disaronno, orzata, noyaux,
-    nesselrode, argan, mortadella, pink peppercorn`,
+    nesselrode, argan, mortadella, pink peppercorn, toblerone, tarator, ajo blanco, fesenjan,
+    battenberg, rocky road, pralinee, larabar, nogada`,
   freeFromLabels: 'nut free',
   falsePositives: `
     water chestnut, chestnut mushroom, tiger nut, soy nut, corn nut, monkey nut, beurre noisette`,

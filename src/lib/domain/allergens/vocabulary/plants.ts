@@ -10,7 +10,8 @@ export const SOY: Allergen = {
     liquid amino, lecithin, tvp, vegetable protein, fermented black bean, chinese black bean,
     salted black bean, crisco, douchi, chili crisp, margarine, shortening, chocolate,
     protein powder, worcestershire, vegan butter, vegan cheese, vegenaise, vegan mayo,
-    vegan mayonnaise, impossible, plant based meat`,
+    vegan mayonnaise, impossible, plant based meat, beyond burger, beyond meat, bragg, inari,
+    doufu, tahu, tempe`,
   freeFromLabels: 'soy free, soya free',
 };
 
@@ -24,7 +25,8 @@ export const SESAME: Allergen = {
     falafel, simit, pasteli, burger bun, hamburger bun, seeded bun, seeded bread, seeded roll,
     multigrain bread, mixed seed, seed mix, hoisin, teriyaki, stir fry sauce, ssamjang, bulgogi,
     dan dan, chili crisp, chili oil, chilli oil, goddess dressing, pipian, rayu, gingili, mole,
-    sushi`,
+    sushi, hummous, houmus, baba ganouj, zahtar, halawa, simsim, gomadare, gomae, nerigoma, kaak,
+    tarator, japchae, chili crunch, asian dressing, poke sauce, korean bbq sauce`,
   freeFromLabels: 'sesame free',
 };
 
@@ -35,7 +37,8 @@ export const MUSTARD: Allergen = {
     ${MAYONNAISE_SAUCES}, dijon*, grey poupon, colmans, vinaigrette, french dressing, piccalilli,
     chow chow, pickle, relish, gherkin, cornichon, pickling spice, panch phoron, sambar,
     barbecue sauce, bbq sauce, wasabi, deviled, devilled, old bay, hot dog, sausage, mizuna,
-    curry, vindaloo, madras, vadouvan, rai, kasundi, ravigote, sauce diable`,
+    curry, vindaloo, madras, vadouvan, rai, kasundi, ravigote, sauce diable, coleman,
+    carolina gold sauce, achar, gai choy`,
   freeFromLabels: 'mustard free',
   falsePositives: 'curry leaf',
 };
@@ -48,7 +51,7 @@ export const CELERY: Allergen = {
     bouquet garni, old bay, cajun seasoning, creole seasoning, seasoned salt, poultry seasoning,
     stuffing, waldorf, bloody mary, v 8, vegetable juice, giardiniera, marmite, bolognese, lovage,
     demi glace, glace de viande, ragu, oxo, bisto, knorr, vegeta, herbamare, clamato,
-    creole spice, cajun spice`,
+    creole spice, cajun spice, bovril, maggi, beau monde, suppengrun`,
   freeFromLabels: 'celery free',
 };
 
@@ -76,7 +79,7 @@ export const SULFITES: Allergen = {
     lillet, dubonnet, byrrh, cocchi, noilly, amontillado, oloroso, fino, moscato, muscat,
     muscadet, cremant, barolo, beaujolais, bordeaux, chablis, rioja, shiraz, syrah, malbec,
     vouvray, valpolicella, gewurztraminer, albarino, banyuls, retsina, sangria, dry white,
-    dry red, sausage, shrimp, prawn`,
+    dry red, sausage, shrimp, prawn, sulfured, sulphured, craisin, from concentrate`,
   freeFromLabels: 'sulfite free, sulphite free, unsulfured, unsulphured',
   falsePositives: 'ginger ale',
 };

@@ -13,7 +13,8 @@ const FISH_SPECIES = `
   zander, barracuda, bluefin, burbot, capelin, chinook, cisco, coho, conger, corvina, cusk,
   dorado, escolar, garoupa, hiramasa, huss, kahawai, kampachi, kanpachi, lamprey, loup de mer,
   lotte, megrim, monk tail, pickerel, pouting, rascasse, rohu, hilsa, rouget, saithe, sanddab,
-  sculpin, sea robin, snook, tautog, tench, toro, wrasse`;
+  sculpin, sea robin, snook, tautog, tench, toro, wrasse, bangus, saba, maguro, shirasu, atun,
+  anchoa, sild, brisling`;
 
 const FISH_PRODUCTS = `
   *fish*, kipper, lox, gravlax, gravadlax, bacalao, baccala, brandade, boquerones, rollmop,
@@ -22,7 +23,8 @@ const FISH_PRODUCTS = `
   patis, colatura, garum, isinglass, worcester*, caesar, puttanesca, tapenade, bagna cauda,
   anchoiade, nicoise, tonnato, kedgeree, pad thai, curry paste, gentlemans relish, harvey sauce,
   finnan, haddie, mojama, osetra, beluga, sevruga, ikan, niboshi, bombay duck, white fillet,
-  skinless fillet, firm fillet, shottsuru, prahok, pla ra, budu, mam nem`;
+  skinless fillet, firm fillet, shottsuru, prahok, pla ra, budu, mam nem, perrins, green goddess,
+  lutefisk, surstromming, mentaiko, chikuwa, narutomaki, eomuk, bloater, smokie`;
 
 export const FISH: Allergen = {
   names: 'fish, finfish, seafood, sea food',
@@ -45,7 +47,7 @@ export const CRUSTACEAN: Allergen = {
   foods: `
     ${MIXED_SEAFOOD}, bisque, jambalaya, etouffee, belacan, belachan, blachan, trassi, cincalok,
     chinchalok, saeujeot, newburg, nantua, terasi, bagoong, kapi, curry paste, sambal, nam prik,
-    pad thai, fish sauce, nam pla, tomalley`,
+    pad thai, fish sauce, nam pla, tomalley, moreton bay, hae bee, krupuk, kani`,
   freeFromLabels: SHELLFISH_FREE_LABELS,
   falsePositives: 'crab apple, lobster mushroom',
 };
@@ -55,7 +57,8 @@ export const MOLLUSC: Allergen = {
   sources: `
     clam, mussel, oyster, scallop, cockle, whelk, winkle, periwinkle, conch, abalone, limpet,
     geoduck, quahog, littleneck, cherrystone, squid, calamari, calamares, octopus, octopi, pulpo,
-    cuttle fish, seppia, snail, escargot, scungilli, vongole, moules, coquille`,
+    cuttle fish, seppia, snail, escargot, scungilli, vongole, moules, coquille, pipi, hotate,
+    tako, ika, almeja, mejillon, ostra`,
   foods: `${MIXED_SEAFOOD}, clamato, takoyaki, stir fry sauce, steamers, sea urchin, uni`,
   freeFromLabels: SHELLFISH_FREE_LABELS,
   falsePositives: 'oyster mushroom, oyster cracker, oyster plant, scallop squash',

@@ -27,12 +27,15 @@ export const SOY_SAUCES = `
   yakitori, tonkatsu, eel sauce, unagi sauce, char siu, bulgogi, maggi, dumpling sauce, xo sauce,
   tsuyu, mentsuyu, general tso, kung pao, szechuan sauce, sweet and sour sauce, dark soy,
   light soy, bean sauce, kochujang, denjang, toban djan, tuong, chunjang, tianmianjiang,
-  golden mountain`;
+  golden mountain, kikkoman, yakiniku, okonomiyaki, katsu sauce, poke sauce,
+  oyster flavored sauce, oyster flavoured sauce, korean bbq sauce, asian dressing, mapo`;
 
 export const MAYONNAISE_SAUCES = `
   mayo, mayonnaise, aioli, alioli, allioli, remoulade, tartar sauce, tartare sauce, salad cream,
   miracle whip, thousand island, russian dressing, marie rose, burger sauce, fry sauce, ranch,
-  caesar, coleslaw, potato salad, gribiche, rouille, kewpie, green goddess, salad dressing`;
+  caesar, coleslaw, potato salad, gribiche, rouille, kewpie, green goddess, salad dressing,
+  hellmann, best foods, yum yum sauce, bang bang sauce, honey mustard dressing, cheese dressing,
+  creamy dressing`;
 
 /** Meat substitutes and processed meats, which commonly contain wheat or soy. */
 export const PROCESSED_PROTEINS = `
@@ -43,4 +46,5 @@ export const PROCESSED_PROTEINS = `
 
 export const MIXED_SEAFOOD = `
   frutti di mare, fruits de mer, bouillabaisse, cioppino, paella, gumbo, chowder, ceviche, sushi,
-  sashimi, surimi, seafood stick, kimchi, xo sauce, tom yum, laksa, fish stock, fish broth, fumet`;
+  sashimi, surimi, seafood stick, kimchi, xo sauce, tom yum, laksa, fish stock, fish broth, fumet,
+  marinara mix, marisco, fideua, shacha`;
