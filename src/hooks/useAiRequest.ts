@@ -1,9 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { summarizeError } from '@/lib/domain/errors';
 import { useUpdateSettingsMutation } from '@/store/settings';
 import { useRefreshEntitlementMutation } from '@/store/subscription';
 
+import { useServices } from './useServices';
 import { useSettings } from './useSettings';
 
 export interface ConsentPrompt {
@@ -27,6 +29,7 @@ export function useAiRequest<Result, Argument>(
   trigger: (argument: Argument) => MutationCall<Result>,
   { onSuccess }: { onSuccess?: (result: Result) => void } = {},
 ) {
+  const { network } = useServices();
   const { aiConsentGiven } = useSettings();
   const [updateSettings] = useUpdateSettingsMutation();
   const [refreshEntitlement] = useRefreshEntitlementMutation();
@@ -37,6 +40,10 @@ export function useAiRequest<Result, Argument>(
   const [errorCode, setErrorCode] = useState<string | null>(null);
 
   useEffect(() => () => callRef.current?.abort(), []);
+  // The subscription may have been renewed on the paywall that covered this screen.
+  useFocusEffect(
+    useCallback(() => setErrorCode((code) => (code === 'premiumRequired' ? null : code)), []),
+  );
 
   async function run(argument: Argument) {
     if (callRef.current) return;
@@ -59,6 +66,13 @@ export function useAiRequest<Result, Argument>(
     }
   }
 
+  /** Does not prompt while offline, because no request could follow. */
+  async function requestConsent(argument: Argument) {
+    const isOnline = await network.isOnline();
+    setErrorCode(isOnline ? null : 'offline');
+    if (isOnline) setHeldCall({ argument });
+  }
+
   const consentPrompt: ConsentPrompt | null = heldCall && {
     async accept() {
       await updateSettings({ aiConsentGiven: true }).unwrap();
@@ -71,7 +85,7 @@ export function useAiRequest<Result, Argument>(
   return {
     start(argument: Argument) {
       if (aiConsentGiven) void run(argument);
-      else setHeldCall({ argument });
+      else void requestConsent(argument);
     },
     /** Aborts a running call and clears the error. */
     cancel() {

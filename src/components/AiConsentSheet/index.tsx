@@ -1,7 +1,7 @@
 import { AiDataList } from '@/components/AiDataList';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Column } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useAction } from '@/hooks/useAction';
@@ -30,12 +30,22 @@ export function AiConsentSheet({ prompt }: { prompt: ConsentPrompt | null }) {
         </Text>
       </Column>
       {accepting.errorMessage && <Banner tone="danger" message={accepting.errorMessage} />}
-      <Button
-        label="Agree and continue"
-        disabled={accepting.isRunning}
-        onPress={() => void accepting.run()}
-      />
-      <Button label="Not now" variant="secondary" onPress={prompt.decline} />
+      <Row wraps>
+        <Button
+          isCompact
+          label="Not now"
+          variant="secondary"
+          style={styles.button}
+          onPress={prompt.decline}
+        />
+        <Button
+          isCompact
+          label="Agree and continue"
+          style={styles.button}
+          disabled={accepting.isRunning}
+          onPress={() => void accepting.run()}
+        />
+      </Row>
     </Sheet>
   );
 }

@@ -50,26 +50,19 @@ const FAILURES: Record<AiErrorCode | 'storageFull', Failure> = {
   },
 };
 
-interface AiFailureProps {
-  errorCode: string;
-  /** Omitted when the screen's own button already tries again. */
-  onRetry?: () => void;
-}
-
-export function AiFailure({ errorCode, onRetry }: AiFailureProps) {
+/** Has no retry action: each screen keeps its own button for that. */
+export function AiFailure({ errorCode }: { errorCode: string }) {
   const navigation = useNavigation();
   const failure = (FAILURES as Record<string, Failure>)[errorCode] ?? FAILURES.generationFailed;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(failure.title);
   }, [failure]);
 
-  function getAction() {
-    if (errorCode === 'premiumRequired') {
-      return { label: 'Check subscription', onPress: () => navigation.navigate('Paywall') };
-    }
-    const canRetryHelp = errorCode !== 'quotaExceeded' && errorCode !== 'invalidRequest';
-    return canRetryHelp && onRetry ? { label: 'Try again', onPress: () => onRetry() } : undefined;
-  }
-
-  return <Banner {...failure} action={getAction()} />;
+  const paywallAction = {
+    label: 'Check subscription',
+    onPress: () => navigation.navigate('Paywall'),
+  };
+  return (
+    <Banner {...failure} action={errorCode === 'premiumRequired' ? paywallAction : undefined} />
+  );
 }
