@@ -69,6 +69,17 @@ defineScenes('groceries', {
       await app.getText(/^Your meals changed/).waitFor();
     },
   },
+  'list-ended': {
+    ...premium,
+    async prepare(app) {
+      await buildPricedList(app);
+      await app.updateOptions({ now: '2027-01-22T09:41' });
+      await app.page.reload();
+      await app.getControl('Meals', 'tab').waitFor();
+      await app.navigate(route);
+      await app.getText(/^These days are over/).waitFor();
+    },
+  },
   'list-delete': {
     ...premium,
     async prepare(app) {
@@ -88,7 +99,14 @@ defineScenes('groceries', {
     },
   },
   'prices-pending': { ...premium, serverFault: 'slow', prepare: requestPrices },
-  'prices-offline': { ...premium, isOnline: false, prepare: waitForFailure('Needs a connection') },
+  'prices-offline': {
+    ...premium,
+    isOnline: false,
+    async prepare(app) {
+      await buildGroceryList(app);
+      await app.getText('Needs a connection').waitFor();
+    },
+  },
   'prices-failed': {
     ...premium,
     serverFault: 'serverError',

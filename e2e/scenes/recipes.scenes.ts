@@ -35,6 +35,17 @@ defineScenes('recipes', {
     prepare: (app) => app.getText(/^Stir in the soy sauce/).scrollIntoViewIfNeeded(),
   },
   'detail-allergy': { route: ['RecipeDetail', { recipeId: 'peanutNoodles' }] },
+  'detail-step-allergy': {
+    route: ['RecipeDetail', { recipeId: 'lentilSoup' }],
+    async prepare(app) {
+      await app.press('Edit recipe');
+      await app.fill('Steps', 'Simmer and blend.\nTop with crushed peanuts.');
+      await app.press('Save');
+      await app.getText('Recipe saved').waitFor();
+      await app.getText('Recipe saved').waitFor({ state: 'hidden' });
+      await app.getText('Top with crushed peanuts.').scrollIntoViewIfNeeded();
+    },
+  },
   'detail-stress': { household: 'stress', route: ['RecipeDetail', { recipeId: 'stressRecipe' }] },
   'detail-missing': { route: ['RecipeDetail', { recipeId: 'missing' }] },
   'detail-delete': {
@@ -93,7 +104,11 @@ defineScenes('recipes', {
   },
   'generator-offline': {
     ...GENERATOR,
-    prepare: generateUntil('Needs a connection', { isOnline: false }),
+    isOnline: false,
+    async prepare(app) {
+      await app.press('Generate recipe');
+      await app.getText('Needs a connection').waitFor();
+    },
   },
   'generator-unconfirmed': {
     ...GENERATOR,

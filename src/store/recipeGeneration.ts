@@ -1,7 +1,8 @@
 import { AiError } from '@/lib/api/aiClient';
 import { listAllergies } from '@/lib/database/repositories/recipePreferences';
+import { listAllergyMatches } from '@/lib/domain/recipes/allergyMatches';
 import type { RecipePreferences } from '@/lib/domain/recipes/preferences';
-import { listMatchedAllergies, type Recipe } from '@/lib/domain/recipes/recipe';
+import type { Recipe } from '@/lib/domain/recipes/recipe';
 
 import { createAiQueryFn } from './aiQueryFn';
 import { api } from './api';
@@ -26,7 +27,7 @@ const generateSafeRecipe = createAiQueryFn(
     };
     for (let attemptIndex = 0; attemptIndex <= MAX_REGENERATION_COUNT; attemptIndex += 1) {
       const recipe = await ai.generateRecipe(details);
-      const isSafe = listMatchedAllergies(recipe.ingredients, allergies).length === 0;
+      const isSafe = listAllergyMatches(recipe, allergies).length === 0;
       // A local id, so that saving the result cannot overwrite another recipe.
       if (isSafe) return { recipe: { ...recipe, id: createId() }, preferences };
     }

@@ -1,63 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/rootStack';
-import { buildMealEntry, buildRecipe } from '@test/builders';
-import type { TestSetup } from '@test/createTestContext';
-import { flushUpdates, renderApp } from '@test/renderApp';
+import {
+  addItem,
+  bowls,
+  buildList,
+  findItem,
+  openBuiltList,
+  openGroceryList,
+  type GroceryApp,
+} from '@test/grocerySteps';
+import { flushUpdates, simulateForeground } from '@test/renderApp';
 
-const bowls = buildRecipe();
-const risotto = buildRecipe({
-  title: 'Nana’s risotto',
-  ingredients: JSON.stringify([
-    { name: 'Rice', qty: 0.3, unit: 'kg' },
-    { name: 'onion', qty: 1, unit: '' },
-  ]),
-});
-
-function openGroceryList(setup: TestSetup = {}) {
-  return renderApp({
-    route: ['GroceryList'],
-    subscription: 'yearly',
-    ...setup,
-    settings: { aiConsentGiven: true, ...setup.settings },
-    rows: {
-      recipe: [bowls, risotto],
-      mealEntry: [
-        buildMealEntry({ recipeId: bowls.id }),
-        buildMealEntry({ recipeId: risotto.id, date: '2027-01-16' }),
-        buildMealEntry({ text: 'Pizza with Mia', date: '2027-01-17' }),
-      ],
-    },
-  });
-}
-
-type App = Awaited<ReturnType<typeof openGroceryList>>;
-
-async function buildList({ press }: App) {
-  await press('Build a list');
-  await press('Build list');
-  await findItem(/^rice/);
-}
-
-async function openBuiltList(setup?: TestSetup) {
-  const app = await openGroceryList(setup);
-  await buildList(app);
-  return app;
-}
-
-async function addItem({ press, fill }: App, valuesByLabel: Record<string, string>) {
-  await press('Add item');
-  for (const [label, text] of Object.entries(valuesByLabel)) await fill(label, text);
-  await press('Save item');
-}
-
-async function chooseLastDay({ press, fill }: App, date: string) {
+async function chooseLastDay({ press, fill }: GroceryApp, date: string) {
   await press(/^Last day/);
   await fill('Date as YYYY-MM-DD', date);
   await press('Done');
 }
-
-const findItem = (name: string | RegExp) => screen.findByRole('checkbox', { name });
 
 describe('building', () => {
   it('works offline', async () => {
@@ -117,6 +76,34 @@ describe('building', () => {
     expect(await findItem(/^rice/)).toBeChecked();
   });
 
+  it('unchecks the items of a list for different days', async () => {
+    const app = await openGroceryList();
+    await app.press('Build a list');
+    await app.press('This week', 'radio');
+    await app.press('Build list');
+    await app.press(/^rice/, 'checkbox');
+    await app.database
+      .updateTable('mealEntry')
+      .set('date', '2027-01-18')
+      .where('recipeId', '=', bowls.id)
+      .execute();
+
+    await app.press(/^Jan 11 – Jan 17/);
+    await app.press('Next week', 'radio');
+    await app.press('Rebuild list');
+
+    expect(await findItem(/^rice 200 g/)).not.toBeChecked();
+  });
+
+  it('says when the days of the list are over', async () => {
+    const { options } = await openBuiltList();
+
+    await act(async () => options.update({ now: '2027-01-22T09:00' }));
+    await simulateForeground();
+
+    expect(await screen.findByText(/^These days are over/)).toBeOnTheScreen();
+  });
+
   it('says when the meal plan has changed since', async () => {
     const { press } = await openBuiltList();
 
@@ -124,123 +111,6 @@ describe('building', () => {
     await press('Add to plan');
 
     expect(await screen.findByText(/^Your meals changed/)).toBeOnTheScreen();
-  });
-});
-
-describe('prices', () => {
-  it('sends only the items, currency, region and credentials', async () => {
-    const { server } = await openBuiltList({ settings: { installId: bowls.id } });
-    await findItem('rice 500 g, $2.50');
-
-    expect(server.requests.map(({ body }) => body)).toEqual([
-      {
-        installId: bowls.id,
-        entitlement: {
-          premium: true,
-          plan: 'yearly',
-          expiresAt: expect.any(String),
-          proof: expect.any(Object),
-        },
-        region: null,
-        currency: 'USD',
-        items: [
-          { name: 'rice', qty: 500, unit: 'g' },
-          { name: 'onion', qty: 1, unit: '' },
-        ],
-      },
-    ]);
-  });
-
-  it('matches prices by index and counts the items without one', async () => {
-    const app = await openGroceryList();
-    const prices = [
-      { name: 'onion', estPrice: 189 },
-      { name: 'rice', estPrice: null },
-    ];
-    app.server.queueReplies({ body: { prices, label: 'general estimate' } });
-
-    await buildList(app);
-
-    expect(await findItem('rice 500 g, $1.89')).toBeOnTheScreen();
-    expect(screen.getByText('general estimate · 1 item has no price')).toBeOnTheScreen();
-  });
-
-  it('totals estimated and entered prices', async () => {
-    const app = await openBuiltList();
-
-    await addItem(app, { Item: 'milk', Price: '3.49' });
-
-    expect(await screen.findByText('$8.49')).toBeOnTheScreen();
-  });
-
-  it('reads prices in a currency with fewer decimals than the stored amounts', async () => {
-    await openBuiltList({ settings: { currency: 'JPY' } });
-
-    expect(await findItem('rice 500 g, ¥250')).toBeOnTheScreen();
-  });
-
-  it('names the region when location is on', async () => {
-    await openBuiltList({
-      settings: { locationEnabled: true },
-      locationPermission: 'granted',
-      position: 'columbus',
-    });
-
-    expect(await screen.findByText(/^estimate for Columbus/)).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['serverError', 'Couldn’t generate, try again'],
-    ['malformed', 'Couldn’t generate, try again'],
-    ['premiumRequired', 'We couldn’t confirm Premium'],
-    ['rateLimited', 'Too many requests just now'],
-  ] as const)('explains the %s failure above the list', async (serverFault, expectedTitle) => {
-    await openBuiltList({ serverFault });
-
-    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-  });
-
-  it('fills in prices on a retry', async () => {
-    const { press, options } = await openBuiltList({ serverFault: 'rateLimited' });
-    await screen.findByText('Too many requests just now');
-
-    options.update({ serverFault: 'none' });
-    await press('Estimate prices');
-
-    expect(await findItem('rice 500 g, $2.50')).toBeOnTheScreen();
-  });
-
-  it('lets items be checked while the request is pending', async () => {
-    const { press } = await openBuiltList({ serverFault: 'slow' });
-
-    await press('rice 500 g', 'checkbox');
-
-    expect(await findItem('rice 500 g')).toBeChecked();
-    expect(screen.getByText('Estimating prices')).toBeOnTheScreen();
-  });
-
-  it('splits a list above the server’s limit into several requests', async () => {
-    const ingredients = Array.from({ length: 151 }, (_, index) => ({
-      name: `rice ${index}`,
-      qty: 1,
-      unit: 'g',
-    }));
-    const { press, database, server } = await openGroceryList();
-    await database.updateTable('recipe').set('ingredients', JSON.stringify(ingredients)).execute();
-
-    await press('Build a list');
-    await press('Build list');
-
-    expect(await screen.findByText('$377.50')).toBeOnTheScreen();
-    expect(server.requests).toHaveLength(2);
-  });
-
-  it('sends nothing when consent is declined', async () => {
-    const { press, server } = await openBuiltList({ settings: { aiConsentGiven: false } });
-
-    await press('Not now');
-
-    expect(server.requests).toEqual([]);
   });
 });
 
@@ -259,6 +129,14 @@ describe('items', () => {
     await addItem(app, { Item: 'flour', Quantity: 'some' });
 
     expect(await screen.findByText('Try a number like 2, 1.5 or 3/4.')).toBeOnTheScreen();
+  });
+
+  it('shows a quantity with the decimal comma of the locale', async () => {
+    const app = await openBuiltList({ locale: { languageTag: 'de-DE' } });
+
+    await addItem(app, { Item: 'flour', Quantity: '1.5', Unit: 'kg' });
+
+    expect(await findItem('flour 1,5 kg')).toBeOnTheScreen();
   });
 
   it('edits an item', async () => {

@@ -211,3 +211,15 @@ it('lists today’s meals on Home', async () => {
 
   expect(await findButton('Rice bowls, Dinner · 25 min')).toBeOnTheScreen();
 });
+
+it('warns on the day view when a planned recipe matches an allergy', async () => {
+  await openToday({
+    rows: {
+      allergy: [{ position: 0, name: 'Rice' }],
+      recipe: [recipe],
+      mealEntry: [buildMealEntry({ recipeId: recipe.id })],
+    },
+  });
+
+  expect(await screen.findByText('Allergy: Rice')).toBeOnTheScreen();
+});

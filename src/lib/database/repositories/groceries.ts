@@ -4,6 +4,7 @@ import {
   createGroceryItem,
   editGroceryItem,
   rebuildItems,
+  removePurchasedItems,
   type GroceryItem,
   type GroceryList,
 } from '@/lib/domain/groceries/groceryList';
@@ -78,7 +79,11 @@ export function buildGroceryList(
   return runInTransaction(database, async (transaction) => {
     const previousList = startsFresh ? null : await getGroceryList(transaction);
     const { lines } = await getGroceryPlan(transaction, range);
-    const items = rebuildItems(lines, previousList, createId);
+    const items = rebuildItems(
+      lines,
+      previousList && removePurchasedItems(previousList, range),
+      createId,
+    );
     const list = {
       ...range,
       id: previousList?.id ?? createId(),

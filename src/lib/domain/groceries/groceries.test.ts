@@ -5,6 +5,7 @@ import {
   editGroceryItem,
   formatGroceryText,
   rebuildItems,
+  removePurchasedItems,
   type GroceryItem,
 } from './groceryList';
 import { getPlannedText, planGroceries } from './planGroceries';
@@ -16,7 +17,7 @@ function planRecipe(ingredients: Ingredient[], servings = 4) {
 }
 
 function formatPlan(...plannedRecipes: ReturnType<typeof planRecipe>[]) {
-  return planGroceries(plannedRecipes).map(formatIngredient);
+  return planGroceries(plannedRecipes).map((line) => formatIngredient(line, 'en-US'));
 }
 
 describe('planGroceries', () => {
@@ -48,6 +49,12 @@ describe('planGroceries', () => {
     ['cup', 'beans 1½ cups'],
   ])('rounds up a quantity in %s only when it is bought whole', (unit, expected) => {
     expect(formatPlan(planRecipe([{ name: 'beans', qty: 1.5, unit }]))).toEqual([expected]);
+  });
+
+  it('expresses a small fraction of a cup in spoons', () => {
+    const meal = planRecipe([{ name: 'oil', qty: 0.17, unit: 'cup' }], 1);
+
+    expect(formatPlan(meal)).toEqual(['oil 2 tsp']);
   });
 
   it('omits an unspecified quantity when another recipe measures the ingredient', () => {
@@ -89,6 +96,30 @@ describe('rebuildItems', () => {
   });
 });
 
+describe('removePurchasedItems', () => {
+  const openItem = createGroceryItem('open', RICE);
+  const list = {
+    id: 'list',
+    fromDate: '2027-01-11',
+    toDate: '2027-01-17',
+    items: [{ ...createGroceryItem('checked', RICE), checked: true }, openItem],
+    plannedText: '',
+    priceLabel: null,
+  };
+
+  it('keeps only the unchecked items for different days', () => {
+    const range = { fromDate: '2027-01-18', toDate: '2027-01-24' };
+
+    expect(removePurchasedItems(list, range).items).toEqual([openItem]);
+  });
+
+  it('keeps every item when the ranges share a day', () => {
+    const range = { fromDate: '2027-01-17', toDate: '2027-01-23' };
+
+    expect(removePurchasedItems(list, range)).toEqual(list);
+  });
+});
+
 describe('editGroceryItem', () => {
   const item = { ...createGroceryItem('rice', RICE), estPrice: 189 };
 
@@ -106,7 +137,7 @@ it('reads a unit without a quantity as one of that unit', () => {
 
   const draft = schema.parse({ name: 'bread', qty: '', unit: 'Loaves', enteredPrice: '' });
 
-  expect(formatIngredient(draft)).toBe('bread 1 loaf');
+  expect(formatIngredient(draft, 'en-US')).toBe('bread 1 loaf');
 });
 
 it('shares open items before checked ones', () => {
@@ -115,7 +146,9 @@ it('shares open items before checked ones', () => {
     createGroceryItem('salt', { name: 'salt', qty: 0, unit: '' }),
   ];
 
-  expect(formatGroceryText('Groceries', items)).toBe('Groceries\n\n☐ salt\n\n✓ rice 400 g');
+  expect(formatGroceryText('Groceries', items, 'en-US')).toBe(
+    'Groceries\n\n☐ salt\n\n✓ rice 400 g',
+  );
 });
 
 it.each([

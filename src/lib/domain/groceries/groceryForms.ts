@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { countDaysBetween, type DateRange } from '../dates';
-import { quantitySchema } from '../ingredients/quantity';
+import { createQuantitySchema } from '../ingredients/quantity';
 import { normalizeUnit } from '../ingredients/units';
 import { createOptionalAmountSchema } from '../money/amountSchema';
 import type { AmountFormat } from '../money/parseAmount';
@@ -35,7 +35,7 @@ export function createGroceryItemSchema(amountFormat: AmountFormat) {
   return z
     .object({
       name: createRequiredTextSchema(MAX_ITEM_NAME_LENGTH, 'Enter what to buy.'),
-      qty: quantitySchema,
+      qty: createQuantitySchema(amountFormat.locale),
       unit: createOptionalTextSchema(MAX_UNIT_LENGTH).transform(normalizeUnit),
       enteredPrice: createOptionalAmountSchema(amountFormat),
     })

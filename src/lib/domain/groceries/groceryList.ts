@@ -1,6 +1,6 @@
 import { addDays, getWeekRange, type DateRange, type IsoDate } from '../dates';
 import { formatIngredient, type Ingredient } from '../ingredients/ingredient';
-import type { PlannedLine } from './planGroceries';
+import { getPlannedText, type PlannedLine } from './planGroceries';
 
 export interface GroceryItem extends Ingredient {
   id: string;
@@ -26,6 +26,15 @@ export function createGroceryItem(id: string, line: Ingredient | PlannedLine): G
   return { id, estPrice: null, hasEnteredPrice: false, checked: false, sourceKey: null, ...line };
 }
 
+/** A list for entirely different days is another shopping trip, so checked items do not carry over. */
+export function removePurchasedItems(previousList: GroceryList, range: DateRange): GroceryList {
+  const { fromDate, toDate, items } = previousList;
+  const hasSharedDays = fromDate <= range.toDate && range.fromDate <= toDate;
+  return hasSharedDays
+    ? previousList
+    : { ...previousList, items: items.filter(({ checked }) => !checked) };
+}
+
 /**
  * Lists an item per line, then the manual items of `previousList`. An item keeps its checked state,
  * and also its edits and price when the meal plan still needs the same quantity.
@@ -40,7 +49,7 @@ export function rebuildItems(
   const plannedItems = lines.map((line) => {
     const previousItem = previousItems.find(({ sourceKey }) => sourceKey === line.sourceKey);
     if (!previousItem) return createGroceryItem(createId(), line);
-    if (previousLines.has(formatIngredient(line))) return previousItem;
+    if (previousLines.has(getPlannedText([line]))) return previousItem;
     return { ...createGroceryItem(previousItem.id, line), checked: previousItem.checked };
   });
   return [...plannedItems, ...previousItems.filter(({ sourceKey }) => sourceKey === null)];
@@ -72,13 +81,17 @@ export function summarizePrices(items: readonly GroceryItem[]) {
 }
 
 /** Returns the text to share: `title`, what is left to buy, then what is checked. */
-export function formatGroceryText(title: string, items: readonly GroceryItem[]): string {
+export function formatGroceryText(
+  title: string,
+  items: readonly GroceryItem[],
+  locale: string,
+): string {
   const openLines = items
     .filter(({ checked }) => !checked)
-    .map((item) => `☐ ${formatIngredient(item)}`);
+    .map((item) => `☐ ${formatIngredient(item, locale)}`);
   const checkedLines = items
     .filter(({ checked }) => checked)
-    .map((item) => `✓ ${formatIngredient(item)}`);
+    .map((item) => `✓ ${formatIngredient(item, locale)}`);
   return [title, openLines.join('\n'), checkedLines.join('\n')].filter(Boolean).join('\n\n');
 }
 

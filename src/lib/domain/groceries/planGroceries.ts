@@ -1,10 +1,12 @@
 import { normalizeName, pluralizeName } from '../ingredients/inflection';
-import { formatIngredient, type Ingredient } from '../ingredients/ingredient';
+import { formatIngredient, inflectName, type Ingredient } from '../ingredients/ingredient';
 import { getMergeKey, mergeIngredients } from '../ingredients/mergeIngredients';
-import { isCountedUnit } from '../ingredients/units';
+import { roundMeasure } from '../ingredients/roundMeasure';
 import type { RecipeContent } from '../recipes/recipe';
 
 export const MAX_ITEM_NAME_LENGTH = 100;
+// The planned text is stored and compared, so it must not follow the device's locale.
+const PLANNED_TEXT_LOCALE = 'en-US';
 
 export interface PlannedRecipe {
   recipe: Pick<RecipeContent, 'servings' | 'ingredients'>;
@@ -24,16 +26,15 @@ function scaleIngredients({ recipe, servings }: PlannedRecipe): Ingredient[] {
 }
 
 /** Merging makes every name singular, but a list reads "carrots 5" and "rolled oats 1 cup". */
-function getDisplayName({ name, qty, unit }: Ingredient, ingredients: Ingredient[]): string {
-  if (unit === '' && qty > 0) return qty > 1 ? pluralizeName(name) : name;
-  const pluralName = pluralizeName(name);
+function getDisplayName(line: Ingredient, ingredients: Ingredient[]): string {
+  const pluralName = pluralizeName(line.name);
   const isWrittenInPlural = ingredients.some(
     (ingredient) => ingredient.name.trim().toLowerCase() === pluralName,
   );
-  return isWrittenInPlural ? pluralName : name;
+  return inflectName({ ...line, name: isWrittenInPlural ? pluralName : line.name });
 }
 
-/** Scales each recipe to its planned servings, merges them, then rounds counted items up. */
+/** Scales each recipe to its planned servings, merges them, then rounds each total. */
 export function planGroceries(plannedRecipes: readonly PlannedRecipe[]): PlannedLine[] {
   const ingredients = plannedRecipes.flatMap(scaleIngredients);
   const measuredNames = new Set(
@@ -45,13 +46,19 @@ export function planGroceries(plannedRecipes: readonly PlannedRecipe[]): Planned
   );
 
   return mergeIngredients(neededIngredients).map((line) => {
-    const qty = isCountedUnit(line.unit) ? Math.ceil(line.qty) : line.qty;
-    const name = getDisplayName({ ...line, qty }, ingredients).slice(0, MAX_ITEM_NAME_LENGTH);
-    return { name, qty, unit: line.unit, sourceKey: getMergeKey(line) };
+    const measure = roundMeasure(line);
+    const name = getDisplayName({ ...line, ...measure }, ingredients).slice(
+      0,
+      MAX_ITEM_NAME_LENGTH,
+    );
+    return { name, ...measure, sourceKey: getMergeKey(line) };
   });
 }
 
 /** Equal for two meal plans that need the same groceries, in any order. */
 export function getPlannedText(lines: readonly Ingredient[]): string {
-  return lines.map(formatIngredient).sort().join('\n');
+  return lines
+    .map((line) => formatIngredient(line, PLANNED_TEXT_LOCALE))
+    .sort()
+    .join('\n');
 }

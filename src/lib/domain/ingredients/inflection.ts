@@ -21,10 +21,18 @@ for (const [pattern, replacement] of SINGULAR_RULES) {
 pluralize.addPluralRule(/(chill?i)$/i, '$1es');
 pluralize.addPluralRule(/(a)$/i, '$1s');
 
-// The last word before any qualifier: "tomatoes, diced", "beans (canned)", "hearts of palm".
-const HEAD_NOUN_PATTERN = /[\p{L}\p{M}]+(?=\s*[,(]|\s+(?:of|in|with|for|from)\s|$)/u;
+const PREPARATION_SOURCE =
+  '(?:\\w+ly )?(?:beaten|(?:chopp|crush|cub|dic|grat|halv|juic|mash|minc|peel|quarter|slic)ed)';
 
-function singularizeName(name: string): string {
+// The last word before any qualifier: "tomatoes, diced", "beans (canned)", "hearts of palm",
+// "onions finely chopped".
+const HEAD_NOUN_PATTERN = new RegExp(
+  `[\\p{L}\\p{M}]+(?=\\s*[,(]|\\s+(?:of|in|with|for|from|at)\\s|$|` +
+    `(?: ${PREPARATION_SOURCE} and)? ${PREPARATION_SOURCE}$)`,
+  'u',
+);
+
+export function singularizeName(name: string): string {
   return name.replace(HEAD_NOUN_PATTERN, (noun) => pluralize.singular(noun));
 }
 

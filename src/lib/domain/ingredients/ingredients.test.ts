@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
 import { normalizeName, pluralizeName } from './inflection';
-import { formatIngredient, type Ingredient } from './ingredient';
+import { formatIngredient, inflectName, type Ingredient } from './ingredient';
 import { mergeIngredients } from './mergeIngredients';
-import { formatQuantity, parseQuantity, quantitySchema } from './quantity';
+import { createQuantitySchema, formatQuantity, parseQuantity } from './quantity';
+import { roundMeasure } from './roundMeasure';
 import { normalizeUnit } from './units';
 
 type Line = [name: string, qty: number, unit: string];
@@ -26,30 +27,42 @@ describe('parseQuantity', () => {
     ['2 ¼', 2.25],
     ['٣', 3],
   ])('reads %j as %d', (text, expected) => {
-    expect(parseQuantity(text)).toBe(expected);
+    expect(parseQuantity(text, 'en-US')).toBe(expected);
   });
 
   it.each(['', 'two', '-1', '1/0', '0/0', '1.2.3', '1 2', '2-3', '1e3', '1,250', '200 g'])(
     'rejects %j',
     (text) => {
-      expect(parseQuantity(text)).toBeNull();
+      expect(parseQuantity(text, 'en-US')).toBeNull();
     },
   );
+
+  it.each([
+    ['1,250', 'de-DE', 1.25],
+    ['1.250', 'de-DE', null],
+    ['1.250', 'en-US', 1.25],
+  ])('reads the ambiguous %j in %s as %j', (text, locale, expected) => {
+    expect(parseQuantity(text, locale)).toBe(expected);
+  });
 
   it('reads back every formatted quantity', () => {
     const property = fc.property(
       fc.integer({ min: 1, max: 80_000 }),
       fc.boolean(),
-      (eighthCount, usesFractions) => {
+      fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'ar-EG'),
+      (eighthCount, usesFractions, locale) => {
         const quantity = eighthCount / 8;
-        expect(parseQuantity(formatQuantity(quantity, { usesFractions }))).toBe(quantity);
+        const text = formatQuantity(quantity, { locale, usesFractions });
+        expect(parseQuantity(text, locale)).toBe(quantity);
       },
     );
     fc.assert(property, { seed: 1 });
   });
 });
 
-describe('quantitySchema', () => {
+describe('createQuantitySchema', () => {
+  const quantitySchema = createQuantitySchema('en-US');
+
   it('reads a blank field as unspecified', () => {
     expect(quantitySchema.parse('  ')).toBe(0);
   });
@@ -77,6 +90,10 @@ describe('inflection', () => {
     ['jalapeño', 'jalapeños'],
     ['pecan half', 'pecan halves'],
     ['tomato, diced', 'tomatoes, diced'],
+    ['onion finely chopped', 'onions finely chopped'],
+    ['carrot peeled and diced', 'carrots peeled and diced'],
+    ['large chopped onion', 'large chopped onions'],
+    ['egg at room temperature', 'eggs at room temperature'],
     ['heart of palm', 'hearts of palm'],
     ['brussels sprout', 'brussels sprouts'],
   ])('converts between %j and %j', (singular, plural) => {
@@ -109,6 +126,7 @@ it.each([
 it.each<[Line, string]>([
   [['rice', 500, 'g'], 'rice 500 g'],
   [['flour', 1.5, 'kg'], 'flour 1.5 kg'],
+  [['broth', 1, 'l'], 'broth 1 L'],
   [['milk', 1.5, 'cup'], 'milk 1½ cups'],
   [['oil', 0.33, 'cups'], 'oil ⅓ cup'],
   [['garlic', 3, 'clove'], 'garlic 3 cloves'],
@@ -116,7 +134,35 @@ it.each<[Line, string]>([
   [['onions', 2, ''], 'onions 2'],
   [['salt', 0, ''], 'salt'],
 ])('formats %j as %j', (line, expected) => {
-  expect(formatIngredient(buildIngredient(line))).toBe(expected);
+  expect(formatIngredient(buildIngredient(line), 'en-US')).toBe(expected);
+});
+
+it('formats a quantity with the decimal separator of the locale', () => {
+  expect(formatIngredient({ name: 'flour', qty: 1.5, unit: 'kg' }, 'de-DE')).toBe('flour 1,5 kg');
+});
+
+it.each<[Line, string]>([
+  [['carrot', 2, ''], 'carrots'],
+  [['Carrots', 1, ''], 'Carrot'],
+  [['carrot', 200, 'g'], 'carrot'],
+  [['chives', 0, ''], 'chives'],
+])('inflects the name of %j as %j', (line, expected) => {
+  expect(inflectName(buildIngredient(line))).toBe(expected);
+});
+
+it.each([
+  [0.04, 'cup', 2, 'tsp'],
+  [0.06, 'cup', 1, 'tbsp'],
+  [0.13, 'cup', 2, 'tbsp'],
+  [0.33, 'cup', 0.33, 'cup'],
+  [1.56, 'cup', 1.5, 'cup'],
+  [0.33, 'tbsp', 1, 'tsp'],
+  [0.03, 'tsp', 0.125, 'tsp'],
+  [0.13, 'lb', 2, 'oz'],
+  [133.33, 'g', 133, 'g'],
+  [1.25, 'kg', 1.25, 'kg'],
+])('rounds %d %s to %d %s', (qty, unit, expectedQty, expectedUnit) => {
+  expect(roundMeasure({ qty, unit })).toEqual({ qty: expectedQty, unit: expectedUnit });
 });
 
 describe('mergeIngredients', () => {

@@ -86,6 +86,8 @@ export function isCountedUnit(unit: string): boolean {
 
 export function formatUnit(unit: string, quantity: number): string {
   const normalizedUnit = normalizeUnit(unit);
+  // A lowercase l looks like the digit 1.
+  if (normalizedUnit === 'l') return 'L';
   const isInvariant = ABBREVIATED_UNITS.includes(normalizedUnit);
   const isAdjective = /^(small|medium|large|whole|each|dozen)$/.test(normalizedUnit);
   return quantity <= 1 || isInvariant || isAdjective

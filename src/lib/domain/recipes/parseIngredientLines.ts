@@ -24,6 +24,8 @@ const HEADING = /^ingredients?$|:$/i;
 
 /** Rewrites forms that parse-ingredient misreads, in order. */
 const REWRITES: [pattern: RegExp, replacement: string][] = [
+  // A grouping point: "1.000 g".
+  [/\b([1-9])\.(\d{3})(?= ?(?:g|ml)\b)/gi, '$1$2'],
   // Decimal commas: "1,5 l", "0,125 l" and "1,250 kg", but not "1,000 g".
   [/(\d),(\d{1,2}(?!\d)|\d{3}(?= ?(?:kg|l)\b))/gi, '$1.$2'],
   // "1-1/2" and "1 and 1/2" are mixed numbers, not ranges.

@@ -1,4 +1,3 @@
-import { findAllergenMatches } from '../allergens/findAllergenMatches';
 import type { Ingredient } from '../ingredients/ingredient';
 import { formatCount, normalizeSearchText } from '../text';
 
@@ -34,18 +33,4 @@ export function formatRecipeSummary({ prepMinutes, servings }: RecipeContent): s
 export function getRecipeSearchText({ title, ingredients, tags }: RecipeContent): string {
   const ingredientNames = ingredients.map(({ name }) => name);
   return [title, ...ingredientNames, ...tags].map(normalizeSearchText).join('\n');
-}
-
-/** Returns the `allergies` that any of `ingredients` matches. */
-export function listMatchedAllergies(
-  ingredients: readonly Ingredient[],
-  allergies: readonly string[],
-): string[] {
-  // A unit is free text, so it can name a food too.
-  const texts = ingredients.flatMap(({ name, unit }) => (unit ? [name, unit] : [name]));
-  return allergies.filter((allergy) => findAllergenMatches(texts, [allergy]).length > 0);
-}
-
-export function formatAllergyWarning(matchedAllergies: readonly string[]): string {
-  return `Allergy: ${matchedAllergies.join(', ')}`;
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { Ingredient } from '../ingredients/ingredient';
-import { formatQuantity, quantitySchema } from '../ingredients/quantity';
-import { isMetricUnit, normalizeUnit } from '../ingredients/units';
+import { formatMeasureQuantity, type Ingredient } from '../ingredients/ingredient';
+import { createQuantitySchema } from '../ingredients/quantity';
+import { normalizeUnit } from '../ingredients/units';
 import { normalizeDigits } from '../money/normalizeDigits';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../text';
 import type { RecipeContent } from './recipe';
@@ -12,11 +12,13 @@ export const MAX_SERVINGS = 20;
 const MAX_INGREDIENT_COUNT = 60;
 const MAX_PREP_MINUTES = 24 * 60;
 
-export const ingredientSchema = z.object({
-  name: createRequiredTextSchema(100, 'Enter a name.'),
-  qty: quantitySchema,
-  unit: createOptionalTextSchema(30).transform(normalizeUnit),
-});
+export function createIngredientSchema(locale: string) {
+  return z.object({
+    name: createRequiredTextSchema(100, 'Enter a name.'),
+    qty: createQuantitySchema(locale),
+    unit: createOptionalTextSchema(30).transform(normalizeUnit),
+  });
+}
 
 const prepMinutesSchema = z
   .string()
@@ -25,43 +27,41 @@ const prepMinutesSchema = z
   .transform(Number)
   .pipe(z.number().max(MAX_PREP_MINUTES, `Enter ${MAX_PREP_MINUTES} minutes or fewer.`));
 
-export const recipeFormSchema = z.object({
-  title: createRequiredTextSchema(100, 'Give your recipe a name.'),
-  servings: z.int().positive(),
-  prepMinutes: prepMinutesSchema,
-  ingredients: z
-    .array(ingredientSchema)
-    .min(1, 'Add at least one ingredient.')
-    .max(MAX_INGREDIENT_COUNT, `Keep it to ${MAX_INGREDIENT_COUNT} ingredients or fewer.`),
-  /** Ingredient lines that have not become rows yet. */
-  pendingLines: z.string(),
-  steps: z
-    .string()
-    .transform(splitLines)
-    .pipe(createTextListSchema({ maxCount: 50, maxLength: 1000, entryName: 'step' })),
-  tags: z
-    .string()
-    .transform((text) => removeDuplicates(splitCommaList(text)))
-    .pipe(createTextListSchema({ maxCount: 10, maxLength: 30, entryName: 'tag' })),
-});
-
-export type RecipeFormInput = z.input<typeof recipeFormSchema>;
-export type RecipeFormOutput = z.output<typeof recipeFormSchema>;
-
-export function toIngredientInput({
-  name,
-  qty,
-  unit,
-}: Ingredient): z.input<typeof ingredientSchema> {
-  return { name, qty: formatQuantity(qty, { usesFractions: !isMetricUnit(unit) }), unit };
+export function createRecipeFormSchema(locale: string) {
+  return z.object({
+    title: createRequiredTextSchema(100, 'Give your recipe a name.'),
+    servings: z.int().positive(),
+    prepMinutes: prepMinutesSchema,
+    ingredients: z
+      .array(createIngredientSchema(locale))
+      .min(1, 'Add at least one ingredient.')
+      .max(MAX_INGREDIENT_COUNT, `Keep it to ${MAX_INGREDIENT_COUNT} ingredients or fewer.`),
+    /** Ingredient lines that have not become rows yet. */
+    pendingLines: z.string(),
+    steps: z
+      .string()
+      .transform(splitLines)
+      .pipe(createTextListSchema({ maxCount: 50, maxLength: 1000, entryName: 'step' })),
+    tags: z
+      .string()
+      .transform((text) => removeDuplicates(splitCommaList(text)))
+      .pipe(createTextListSchema({ maxCount: 10, maxLength: 30, entryName: 'tag' })),
+  });
 }
 
-export function toRecipeFormInput(recipe: RecipeContent): RecipeFormInput {
+export type RecipeFormInput = z.input<ReturnType<typeof createRecipeFormSchema>>;
+export type RecipeFormOutput = z.output<ReturnType<typeof createRecipeFormSchema>>;
+
+export function toIngredientInput(ingredient: Ingredient, locale: string) {
+  return { ...ingredient, qty: formatMeasureQuantity(ingredient, locale) };
+}
+
+export function toRecipeFormInput(recipe: RecipeContent, locale: string): RecipeFormInput {
   return {
     title: recipe.title,
     servings: recipe.servings,
     prepMinutes: recipe.prepMinutes > 0 ? String(recipe.prepMinutes) : '',
-    ingredients: recipe.ingredients.map(toIngredientInput),
+    ingredients: recipe.ingredients.map((ingredient) => toIngredientInput(ingredient, locale)),
     pendingLines: '',
     steps: recipe.steps.join('\n\n'),
     tags: recipe.tags.join(', '),

@@ -11,8 +11,8 @@ import {
   stepPrepMinutes,
   toSelection,
 } from './preferences';
-import { formatPrepTime, listMatchedAllergies } from './recipe';
-import { recipeFormSchema, toRecipeFormInput } from './recipeForm';
+import { formatPrepTime } from './recipe';
+import { createRecipeFormSchema, toRecipeFormInput } from './recipeForm';
 
 describe('parseIngredientLines', () => {
   it.each([
@@ -28,6 +28,7 @@ describe('parseIngredientLines', () => {
     ['1,5 litres milk', 1.5, 'l', 'milk'],
     ['1,250 kg flour', 1.25, 'kg', 'flour'],
     ['1,000 g flour', 1000, 'g', 'flour'],
+    ['1.000 g flour', 1000, 'g', 'flour'],
     ['2-3 cloves of garlic', 3, 'clove', 'garlic'],
     ['a pinch of salt', 1, 'pinch', 'salt'],
     ['Pinch salt', 1, 'pinch', 'salt'],
@@ -79,7 +80,7 @@ describe('parseIngredientLines', () => {
   });
 });
 
-describe('recipeFormSchema', () => {
+describe('createRecipeFormSchema', () => {
   const recipe = {
     title: 'Soup',
     servings: 4,
@@ -92,7 +93,8 @@ describe('recipeFormSchema', () => {
     steps: ['Chop.', '2 minutes later, stir.'],
     tags: ['Quick', 'Freezer'],
   };
-  const input = toRecipeFormInput(recipe);
+  const recipeFormSchema = createRecipeFormSchema('en-US');
+  const input = toRecipeFormInput(recipe, 'en-US');
 
   it('changes nothing when a recipe is reopened and saved', () => {
     expect(recipeFormSchema.parse(input)).toMatchObject(recipe);
@@ -174,10 +176,4 @@ it.each([
   [95, '1 h 35 min'],
 ])('formats %i minutes as "%s"', (minutes, expectedText) => {
   expect(formatPrepTime(minutes)).toBe(expectedText);
-});
-
-it('finds an allergen that was typed as a unit', () => {
-  const ingredients = [{ name: 'beaten', qty: 2, unit: 'egg' }];
-
-  expect(listMatchedAllergies(ingredients, ['Dairy', 'Eggs'])).toEqual(['Eggs']);
 });

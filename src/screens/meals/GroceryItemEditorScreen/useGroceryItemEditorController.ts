@@ -3,7 +3,7 @@ import { useEditor } from '@/hooks/useEditor';
 import { useMoney } from '@/hooks/useSettings';
 import { createGroceryItemSchema } from '@/lib/domain/groceries/groceryForms';
 import type { GroceryItem } from '@/lib/domain/groceries/groceryList';
-import { formatQuantity } from '@/lib/domain/ingredients/quantity';
+import { formatMeasureQuantity } from '@/lib/domain/ingredients/ingredient';
 import { useDeleteGroceryItemMutation, useSaveGroceryItemMutation } from '@/store/groceries';
 
 export function useGroceryItemEditorController(item: GroceryItem | undefined) {
@@ -16,7 +16,7 @@ export function useGroceryItemEditorController(item: GroceryItem | undefined) {
     schema: createGroceryItemSchema(amountFormat),
     defaultValues: {
       name,
-      qty: formatQuantity(qty),
+      qty: formatMeasureQuantity({ qty, unit }, amountFormat.locale),
       unit,
       enteredPrice: estPrice !== null && hasEnteredPrice ? formatAmountInput(estPrice) : '',
     },

@@ -6,7 +6,7 @@ import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useInlineAction } from '@/hooks/useInlineAction';
-import { useMoney } from '@/hooks/useSettings';
+import { useLocale, useMoney } from '@/hooks/useSettings';
 import type { GroceryItem } from '@/lib/domain/groceries/groceryList';
 import { formatIngredient, formatMeasure } from '@/lib/domain/ingredients/ingredient';
 import { playConfirmationHaptic } from '@/lib/haptics';
@@ -19,8 +19,10 @@ const NO_BREAK_SPACE = '\u00a0';
 export function GroceryItemRow({ item }: { item: GroceryItem }) {
   const navigation = useNavigation();
   const { formatAmount } = useMoney();
+  const { languageTag } = useLocale();
   const [setItemChecked] = useSetGroceryItemCheckedMutation();
   const { id, name, checked, estPrice } = item;
+  const measure = formatMeasure(item, languageTag).replace(' ', NO_BREAK_SPACE);
   const price = estPrice === null ? null : formatAmount(estPrice);
   const toggling = useInlineAction(async () => {
     await setItemChecked({ id, checked: !checked }).unwrap();
@@ -32,7 +34,7 @@ export function GroceryItemRow({ item }: { item: GroceryItem }) {
       <Touchable
         role="checkbox"
         aria-checked={checked}
-        aria-label={[formatIngredient(item), price].filter(Boolean).join(', ')}
+        aria-label={[formatIngredient(item, languageTag), price].filter(Boolean).join(', ')}
         onPress={() => void toggling.run()}
         style={styles.itemToggle}
       >
@@ -43,8 +45,7 @@ export function GroceryItemRow({ item }: { item: GroceryItem }) {
             color={checked ? 'textSecondary' : 'textPrimary'}
             style={[styles.itemName, checked && styles.checkedName]}
           >
-            {name}{' '}
-            <Text color="textSecondary">{formatMeasure(item).replace(' ', NO_BREAK_SPACE)}</Text>
+            {name} <Text color="textSecondary">{measure}</Text>
           </Text>
           {price && (
             <Text variant="label" color={checked ? 'textSecondary' : 'textPrimary'} isTabular>

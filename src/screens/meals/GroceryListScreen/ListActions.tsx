@@ -5,18 +5,19 @@ import { IconButton } from '@/components/IconButton';
 import { useToday } from '@/hooks/useClock';
 import { useInlineAction } from '@/hooks/useInlineAction';
 import { useServices } from '@/hooks/useServices';
-import { useDateFormatter } from '@/hooks/useSettings';
+import { useDateFormatter, useLocale } from '@/hooks/useSettings';
 import { formatGroceryText, type GroceryList } from '@/lib/domain/groceries/groceryList';
 import { playConfirmationHaptic } from '@/lib/haptics';
 import { useDeleteGroceryListMutation } from '@/store/groceries';
 
 export function ListActions({ list }: { list: GroceryList }) {
   const { files } = useServices();
+  const { languageTag } = useLocale();
   const rangeText = useDateFormatter().formatDateRange(list, useToday());
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const [deleteGroceryList] = useDeleteGroceryListMutation();
   const sharing = useInlineAction(() =>
-    files.shareMessage(formatGroceryText(`Groceries for ${rangeText}`, list.items)),
+    files.shareMessage(formatGroceryText(`Groceries for ${rangeText}`, list.items, languageTag)),
   );
 
   async function deleteList() {
@@ -29,6 +30,7 @@ export function ListActions({ list }: { list: GroceryList }) {
     <>
       <IconButton
         icon="trash-outline"
+        color="danger"
         label="Delete list"
         onPress={() => setIsConfirmingDeletion(true)}
       />

@@ -20,11 +20,18 @@ interface ListSummaryProps {
   priceRequest: PriceRequest;
 }
 
+function getOutdatedText(hasEnded: boolean, hasPlanChanged: boolean): string | null {
+  if (hasEnded) return 'These days are over. Pick new ones.';
+  return hasPlanChanged ? 'Your meals changed. Tap to rebuild.' : null;
+}
+
 export function ListSummary({ list, hasPlanChanged, priceRequest }: ListSummaryProps) {
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const openPremiumScreen = useOpenPremiumScreen();
-  const rangeText = useDateFormatter().formatDateRange(list, useToday());
+  const today = useToday();
+  const rangeText = useDateFormatter().formatDateRange(list, today);
+  const outdatedText = getOutdatedText(list.toDate < today, hasPlanChanged);
   const { isRunning, errorCode } = priceRequest;
   const offersEstimate = !isRunning && summarizePrices(list.items).unpricedCount > 0;
   const estimatePrices = () => (isPremium ? priceRequest.start() : navigation.navigate('Paywall'));
@@ -34,10 +41,8 @@ export function ListSummary({ list, hasPlanChanged, priceRequest }: ListSummaryP
       <ListCard>
         <ListRow
           title={rangeText}
-          subtitle={
-            hasPlanChanged ? 'Your meals changed. Tap to rebuild.' : 'Change days or rebuild'
-          }
-          subtitleColor={hasPlanChanged ? 'warning' : 'textSecondary'}
+          subtitle={outdatedText ?? 'Change days or rebuild'}
+          subtitleColor={outdatedText ? 'warning' : 'textSecondary'}
           leading={<IconTile icon="calendar" color={palette.green} />}
           hasChevron
           onPress={() => openPremiumScreen('GroceryBuilder')}

@@ -7,9 +7,10 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
+import { useLocale } from '@/hooks/useSettings';
 import { formatMeasure } from '@/lib/domain/ingredients/ingredient';
 import {
-  ingredientSchema,
+  createIngredientSchema,
   type RecipeFormInput,
   type RecipeFormOutput,
 } from '@/lib/domain/recipes/recipeForm';
@@ -29,11 +30,13 @@ interface IngredientRowProps {
 /** A summary that expands into fields. An invalid row stays expanded, so its error is visible. */
 export function IngredientRow(props: IngredientRowProps) {
   const { control, index, isExpanded, onExpandedChange, onRemove } = props;
+  const { languageTag } = useLocale();
   const rowName = `ingredients.${index}` as const;
-  const ingredient = ingredientSchema.safeParse(useWatch({ control, name: rowName })).data;
+  const rowValues = useWatch({ control, name: rowName });
+  const ingredient = createIngredientSchema(languageTag).safeParse(rowValues).data;
 
   if (ingredient && !isExpanded) {
-    const measure = formatMeasure(ingredient);
+    const measure = formatMeasure(ingredient, languageTag);
     return (
       <Row gap="xs" style={styles.row}>
         <Touchable

@@ -2,11 +2,12 @@ import { useFieldArray } from 'react-hook-form';
 
 import { useEditor } from '@/hooks/useEditor';
 import { useServices } from '@/hooks/useServices';
+import { useLocale } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
 import { parseIngredientLines } from '@/lib/domain/recipes/parseIngredientLines';
 import type { Recipe, RecipeContent } from '@/lib/domain/recipes/recipe';
 import {
-  recipeFormSchema,
+  createRecipeFormSchema,
   toIngredientInput,
   toRecipeFormInput,
 } from '@/lib/domain/recipes/recipeForm';
@@ -23,11 +24,12 @@ const BLANK_RECIPE: RecipeContent = {
 
 export function useRecipeEditorController(recipe: Recipe | undefined) {
   const { createId } = useServices();
+  const { languageTag } = useLocale();
   const showToast = useToast();
   const [saveRecipe] = useSaveRecipeMutation();
   const editor = useEditor({
-    schema: recipeFormSchema,
-    defaultValues: toRecipeFormInput(recipe ?? BLANK_RECIPE),
+    schema: createRecipeFormSchema(languageTag),
+    defaultValues: toRecipeFormInput(recipe ?? BLANK_RECIPE, languageTag),
     async save({ pendingLines, ...content }) {
       await saveRecipe({ ...content, id: recipe?.id ?? createId() }).unwrap();
       showToast({ message: 'Recipe saved' });
@@ -39,7 +41,8 @@ export function useRecipeEditorController(recipe: Recipe | undefined) {
   function addPendingLines() {
     const ingredients = parseIngredientLines(getValues('pendingLines'));
     if (ingredients.length === 0) return;
-    append(ingredients.map(toIngredientInput), { shouldFocus: false });
+    const rows = ingredients.map((ingredient) => toIngredientInput(ingredient, languageTag));
+    append(rows, { shouldFocus: false });
     setValue('pendingLines', '', { shouldDirty: true });
   }
 

@@ -89,6 +89,16 @@ describe('detail', () => {
     expect(await screen.findAllByText('Allergy: Dairy')).toHaveLength(2);
   });
 
+  it('warns on a step that names an allergen', async () => {
+    const recipe = buildRecipe({ steps: JSON.stringify(['Serve with parmesan.']) });
+    await renderApp({
+      route: ['RecipeDetail', { recipeId: recipe.id }],
+      rows: { recipe: [recipe], allergy: [dairyAllergy] },
+    });
+
+    expect(await screen.findAllByText('Allergy: Dairy')).toHaveLength(2);
+  });
+
   it('adds the recipe to the plan', async () => {
     const { press, database } = await openPestoPasta();
 

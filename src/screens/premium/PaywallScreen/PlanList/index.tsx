@@ -7,6 +7,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable, type TouchableProps } from '@/components/Touchable';
 import { getYearlySavingPercent, type Plan } from '@/lib/domain/premium/plans';
+import { formatCount } from '@/lib/domain/text';
 
 import { PLAN_TEXT } from '../planText';
 import type { PaywallController } from '../usePaywallController';
@@ -22,8 +23,7 @@ function PlanOption({ plan, savingPercent, isSelected, ...props }: PlanOptionPro
   const styles = useStyles();
   const { name, period } = PLAN_TEXT[plan.id];
   const { displayPrice, trialDayCount } = plan;
-  const trialText =
-    trialDayCount && `${trialDayCount} ${trialDayCount === 1 ? 'day' : 'days'} free`;
+  const trialText = trialDayCount && `${formatCount(trialDayCount, 'day')} free`;
   const savingText = savingPercent && `Save ${savingPercent}%`;
   const details = [trialText, savingText].filter(Boolean);
 

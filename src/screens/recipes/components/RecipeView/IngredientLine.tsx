@@ -1,37 +1,32 @@
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { formatMeasure, type Ingredient } from '@/lib/domain/ingredients/ingredient';
-import { formatAllergyWarning, listMatchedAllergies } from '@/lib/domain/recipes/recipe';
+import { useLocale } from '@/hooks/useSettings';
+import { formatMeasure, inflectName, type Ingredient } from '@/lib/domain/ingredients/ingredient';
+import type { AllergyMatch } from '@/lib/domain/recipes/allergyMatches';
 
+import { AllergyNote } from './AllergyNote';
 import { useStyles } from './style';
 
 interface IngredientLineProps {
   ingredient: Ingredient;
-  allergies: readonly string[];
+  recipeMatches: AllergyMatch[];
 }
 
-export function IngredientLine({ ingredient, allergies }: IngredientLineProps) {
+export function IngredientLine({ ingredient, recipeMatches }: IngredientLineProps) {
   const styles = useStyles();
-  const matchedAllergies = listMatchedAllergies([ingredient], allergies);
+  const { languageTag } = useLocale();
+  const matches = recipeMatches.filter(({ ingredients }) => ingredients.includes(ingredient));
   return (
     <View accessible style={styles.ingredient}>
       <Row gap="md" style={styles.topAligned}>
-        <Text style={styles.flexible}>{ingredient.name}</Text>
+        <Text style={styles.flexible}>{inflectName(ingredient)}</Text>
         <Text color="textSecondary" isTabular style={styles.measure}>
-          {formatMeasure(ingredient)}
+          {formatMeasure(ingredient, languageTag)}
         </Text>
       </Row>
-      {matchedAllergies.length > 0 && (
-        <Row gap="xs">
-          <Icon name="warning" size={14} color="danger" />
-          <Text variant="caption" color="danger" style={styles.flexible}>
-            {formatAllergyWarning(matchedAllergies)}
-          </Text>
-        </Row>
-      )}
+      <AllergyNote matches={matches} />
     </View>
   );
 }

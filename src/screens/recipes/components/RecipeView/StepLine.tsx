@@ -2,10 +2,18 @@ import { View } from 'react-native';
 
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import type { AllergyMatch } from '@/lib/domain/recipes/allergyMatches';
 
+import { AllergyNote } from './AllergyNote';
 import { useStyles } from './style';
 
-export function StepLine({ stepNumber, text }: { stepNumber: number; text: string }) {
+interface StepLineProps {
+  stepNumber: number;
+  text: string;
+  recipeMatches: AllergyMatch[];
+}
+
+export function StepLine({ stepNumber, text, recipeMatches }: StepLineProps) {
   const styles = useStyles();
   return (
     <Row accessible gap="md" style={styles.topAligned}>
@@ -14,7 +22,10 @@ export function StepLine({ stepNumber, text }: { stepNumber: number; text: strin
           {stepNumber}
         </Text>
       </View>
-      <Text style={[styles.flexible, styles.stepText]}>{text}</Text>
+      <View style={styles.stepText}>
+        <Text>{text}</Text>
+        <AllergyNote matches={recipeMatches.filter(({ steps }) => steps.includes(text))} />
+      </View>
     </Row>
   );
 }

@@ -8,10 +8,10 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import {
   formatAllergyWarning,
-  formatPrepTime,
-  listMatchedAllergies,
-  type RecipeContent,
-} from '@/lib/domain/recipes/recipe';
+  listAllergyMatches,
+  type AllergyMatch,
+} from '@/lib/domain/recipes/allergyMatches';
+import { formatPrepTime, type RecipeContent } from '@/lib/domain/recipes/recipe';
 import { formatCount } from '@/lib/domain/text';
 import { useListAllergiesQuery } from '@/store/recipePreferences';
 
@@ -41,51 +41,63 @@ function RecipeHeading({ title, prepMinutes, servings, tags }: RecipeContent) {
   );
 }
 
-function AllergyBanner({ matchedAllergies }: { matchedAllergies: string[] }) {
-  if (matchedAllergies.length === 0) return null;
+function AllergyBanner({ matches }: { matches: AllergyMatch[] }) {
+  if (matches.length === 0) return null;
+  const hasMarkedLines = matches.some(
+    ({ ingredients, steps }) => ingredients.length + steps.length > 0,
+  );
   return (
     <Banner
       tone="danger"
       icon="warning"
-      title={formatAllergyWarning(matchedAllergies)}
-      message="The ingredients marked below may not be safe for your family."
+      title={formatAllergyWarning(matches)}
+      message={
+        hasMarkedLines
+          ? 'What’s marked below may not be safe for your family.'
+          : 'Going by its name, this may not be safe for your family.'
+      }
     />
+  );
+}
+
+function RecipeBody({ recipe, allergies }: { recipe: RecipeContent; allergies: string[] }) {
+  const styles = useStyles();
+  const { ingredients, steps } = recipe;
+  const matches = listAllergyMatches(recipe, allergies);
+  return (
+    <ScrollContent>
+      <RecipeHeading {...recipe} />
+      <AllergyBanner matches={matches} />
+      <Section title="Ingredients">
+        <ListCard>
+          {ingredients.map((ingredient, index) => (
+            <IngredientLine key={index} ingredient={ingredient} recipeMatches={matches} />
+          ))}
+        </ListCard>
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+          Cooking for an allergy? Always check the labels. Brands differ, and Nestkeep goes by names
+          alone.
+        </Text>
+      </Section>
+      {steps.length > 0 && (
+        <Section title="Steps">
+          <Card style={styles.steps}>
+            {steps.map((step, index) => (
+              <StepLine key={index} stepNumber={index + 1} text={step} recipeMatches={matches} />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </ScrollContent>
   );
 }
 
 /** The body of a recipe's screen. It waits for the allergies, so no warning appears late. */
 export function RecipeView({ recipe }: { recipe: RecipeContent }) {
-  const styles = useStyles();
   const allergiesQuery = useListAllergiesQuery();
-  const { ingredients, steps } = recipe;
   return (
     <QueryView query={allergiesQuery} skeleton={RECIPE_SKELETON}>
-      {(allergies) => (
-        <ScrollContent>
-          <RecipeHeading {...recipe} />
-          <AllergyBanner matchedAllergies={listMatchedAllergies(ingredients, allergies)} />
-          <Section title="Ingredients">
-            <ListCard>
-              {ingredients.map((ingredient, index) => (
-                <IngredientLine key={index} ingredient={ingredient} allergies={allergies} />
-              ))}
-            </ListCard>
-            <Text variant="caption" color="textSecondary" style={styles.note}>
-              Cooking for an allergy? Always check the labels. Brands differ, and Nestkeep only sees
-              the names above.
-            </Text>
-          </Section>
-          {steps.length > 0 && (
-            <Section title="Steps">
-              <Card style={styles.steps}>
-                {steps.map((step, index) => (
-                  <StepLine key={index} stepNumber={index + 1} text={step} />
-                ))}
-              </Card>
-            </Section>
-          )}
-        </ScrollContent>
-      )}
+      {(allergies) => <RecipeBody recipe={recipe} allergies={allergies} />}
     </QueryView>
   );
 }

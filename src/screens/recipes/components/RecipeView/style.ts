@@ -16,5 +16,5 @@ export const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: applyOpacity(colors.accentText, 0.12),
   },
-  stepText: { paddingTop: 3 },
+  stepText: { flex: 1, gap: 2, paddingTop: 3 },
 }));
