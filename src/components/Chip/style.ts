@@ -8,7 +8,8 @@ export const useStyles = createStyles(({ colors }) => ({
     gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    // A pill at 44 pt, which still contains a label that wraps.
+    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

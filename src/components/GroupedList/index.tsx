@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { use, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ScreenInsetsContext } from '@/components/Screen/screenInsets';
 import { SectionHeader, type SectionHeaderProps } from '@/components/Section';
@@ -49,6 +50,8 @@ export function GroupedList<Item>({
 }: GroupedListProps<Item>) {
   const styles = useStyles();
   const { bottomPadding } = use(ScreenInsetsContext);
+  // The window is not resized for the keyboard, which would otherwise hide the last results.
+  const keyboardHeight = useKeyboardState(({ height, isVisible }) => (isVisible ? height : 0));
   const cells = useMemo(
     () => groups.flatMap((group) => listCells(group, getItemKey)),
     [groups, getItemKey],
@@ -75,7 +78,10 @@ export function GroupedList<Item>({
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponentStyle={styles.listHeader}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomPadding }}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingBottom: bottomPadding + keyboardHeight,
+      }}
       {...listProps}
     />
   );

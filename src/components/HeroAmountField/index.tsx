@@ -13,8 +13,9 @@ import { useStyles } from './style';
 const MAX_FONT_SIZE = 52;
 const SYMBOL_SCALE = 0.55;
 const PLACEHOLDER = '0';
-// Room for the caret, and for the next digit in the frame before the field grows.
-const TRAILING_ROOM = '00';
+// Room for the caret, and for the next digit in the frame before the field grows. An equal
+// spacer before the symbol keeps the amount centered.
+const TRAILING_ROOM = '0';
 
 /** The large amount at the top of an editor. The form validates it with `createAmountSchema`. */
 export function HeroAmountField<Values extends FieldValues, Output>({
@@ -35,12 +36,16 @@ export function HeroAmountField<Values extends FieldValues, Output>({
 
   const measuredText = `${value || PLACEHOLDER}${TRAILING_ROOM}`;
   const availableWidth = windowWidth - 2 * spacing.lg;
-  const fontSize = getFittingFontSize(currencySymbol + measuredText, availableWidth, MAX_FONT_SIZE);
+  const fontSize = getFittingFontSize(
+    TRAILING_ROOM + currencySymbol + measuredText,
+    availableWidth,
+    MAX_FONT_SIZE,
+  );
 
   return (
     <View>
       <View style={styles.row}>
-        <View style={[styles.leadingRoom, { width: estimateTextWidth(TRAILING_ROOM, fontSize) }]} />
+        <View style={{ width: estimateTextWidth(TRAILING_ROOM, fontSize) }} />
         <Text
           variant="amount"
           color="textSecondary"

@@ -2,8 +2,6 @@ import { createStyles, fonts } from '@/lib/theme';
 
 export const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
-  // Balances the input's trailing room, and gives way to a long amount.
-  leadingRoom: { flexShrink: 1 },
   input: {
     height: 68,
     padding: 0,

@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -50,6 +50,14 @@ export function Sheet({
   const safeArea = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(true);
+  const [isOpening, setIsOpening] = useState(false);
+
+  // The second tap of a double tap on the opener must not hit a choice that slides past it.
+  function ignoreTouchesWhileOpening(fromIndex: number) {
+    if (fromIndex >= 0) return;
+    setIsOpening(true);
+    setTimeout(() => setIsOpening(false), ANIMATION.duration);
+  }
 
   useAndroidBackButton(onClose);
   useEffect(() => {
@@ -69,6 +77,7 @@ export function Sheet({
       stackBehavior="push"
       enableContentPanningGesture={isContentDraggable}
       animationConfigs={ANIMATION}
+      onAnimate={ignoreTouchesWhileOpening}
       topInset={safeArea.top + spacing.lg}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
@@ -79,8 +88,13 @@ export function Sheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
+          aria-modal
           aria-label={title}
-          style={[styles.content, { paddingBottom: safeArea.bottom + spacing.lg }]}
+          style={[
+            styles.content,
+            isOpening && styles.untouchable,
+            { paddingBottom: safeArea.bottom + spacing.lg },
+          ]}
         >
           <View style={styles.heading}>
             <Text role="heading" variant="subtitle">

@@ -9,5 +9,6 @@ export const useStyles = createStyles(({ colors, isDark }) => ({
   },
   handle: { width: 40, backgroundColor: applyOpacity(colors.textPrimary, 0.25) },
   content: { gap: 10, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  untouchable: { pointerEvents: 'none' },
   heading: { gap: 6, paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
 }));

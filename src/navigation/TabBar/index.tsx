@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import { use } from 'react';
+import { use, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { spacing, useTheme } from '@/lib/theme';
 
-import { useStyles } from './style';
+import { BAR_HEIGHT, useStyles } from './style';
 
 const PILL_TABS = [
   { name: 'Budget', icon: 'wallet' },
@@ -28,6 +28,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const currentName = state.routeNames[state.index];
   const isHomeSelected = currentName === 'Home';
+  const paddingBottom = Math.max(insets.bottom - spacing.sm, spacing.sm);
+
+  useLayoutEffect(() => reportHeight?.(BAR_HEIGHT + paddingBottom), [reportHeight, paddingBottom]);
 
   function getTabProps(name: string) {
     return {
@@ -39,11 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      role="tablist"
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) }]}
-    >
+    <View role="tablist" style={[styles.bar, { paddingBottom }]}>
       <Scrim overhang={spacing.lg} fadeHeight={48} />
       <Touchable
         {...getTabProps('Home')}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { applyOpacity, createStyles, radius, spacing } from '@/lib/theme';
 
-const BAR_HEIGHT = 58;
+export const BAR_HEIGHT = 58;
 
 export const useStyles = createStyles(({ colors, isDark }) => {
   const floating = {
