@@ -97,6 +97,16 @@ it('restores the preferences and keeps the installId of the device', async () =>
   });
 });
 
+it('restores a backup in a currency that has since been withdrawn', async () => {
+  const backup = JSON.parse(await backUp((await createTestContext()).context));
+  backup.preferences.currency = 'BGN';
+  const { context } = await createTestContext();
+
+  await restore(context, JSON.stringify(backup));
+
+  expect(await loadSettings(context)).toMatchObject({ currency: 'BGN' });
+});
+
 it('gives the same result when restored twice', async () => {
   const { context, database } = await createTestContext({ household: 'coparenting' });
   const text = await backUp(context);
@@ -144,7 +154,7 @@ it.each([
   ['malformed JSON in a column', ({ tables }) => (tables.recipe[0].steps = '[')],
   ['JSON5 in a column', ({ tables }) => (tables.recipe[0].steps = "['a',]")],
   ['mistyped ingredients', ({ tables }) => (tables.recipe[0].ingredients = '[1]')],
-  ['an unknown currency', ({ preferences }) => (preferences.currency = 'ZZZ')],
+  ['a malformed currency code', ({ preferences }) => (preferences.currency = 'dollar')],
 ])('refuses a backup with %s and keeps the data', async (_description, damageBackup) => {
   const { context, database } = await createTestContext({
     rows: { expense: [buildExpense()], task: [buildTask()], recipe: [buildRecipe()] },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { AppError } from './errors';
-import { findCurrency, getCurrencyFractionDigits } from './money/currencies';
+import { getCurrencyFractionDigits } from './money/currencies';
 import { settingsSchema } from './settings';
 
 const APP_NAME = 'nestkeep';
@@ -10,9 +10,11 @@ const FORMAT_VERSION = 1;
 const MAX_CELL_NUMBER = 1e12;
 const MAX_BYTE_COUNT = 50 * 1024 * 1024;
 
-const preferencesSchema = settingsSchema
-  .pick({ currency: true, notificationsEnabled: true, locationEnabled: true })
-  .refine(({ currency }) => findCurrency(currency) !== undefined);
+const preferencesSchema = settingsSchema.pick({
+  currency: true,
+  notificationsEnabled: true,
+  locationEnabled: true,
+});
 
 export type BackupRow = Record<string, string | number | null>;
 

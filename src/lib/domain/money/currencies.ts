@@ -4,6 +4,7 @@ import type { Locale } from '../locale';
 import { normalizeSearchText } from '../text';
 
 const FALLBACK_CURRENCY = 'USD';
+const FALLBACK_FRACTION_DIGITS = 2;
 
 // ISO 4217 codes for funds, metals, accounting units and testing, which no household budgets in.
 const NON_CASH_CODES = new Set(
@@ -24,16 +25,17 @@ const fractionDigitsByCode = new Map(
 
 const CURRENCIES: Currency[] = Object.entries(currencies)
   .filter(([code, { withdrawn }]) => !withdrawn && !NON_CASH_CODES.has(code))
-  .map(([code, { name, symbolNative }]) => ({ code, name, symbol: symbolNative }));
+  .map(([code, { name, symbolNative }]) => ({ code, name, symbol: symbolNative }))
+  // Not localeCompare, which calls native code for each comparison on Hermes.
+  .sort((first, second) => (first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1));
 
 export function findCurrency(code: string | null): Currency | undefined {
   return CURRENCIES.find((currency) => currency.code === code);
 }
 
+/** Accepts an unlisted `code`, because the list drops a currency after it is withdrawn. */
 export function getCurrencyFractionDigits(code: string): number {
-  const fractionDigits = fractionDigitsByCode.get(code);
-  if (fractionDigits === undefined) throw new Error(`code must be in ISO 4217, received ${code}`);
-  return fractionDigits;
+  return fractionDigitsByCode.get(code) ?? FALLBACK_FRACTION_DIGITS;
 }
 
 export function getDefaultCurrency({ currencyCode }: Locale): string {
@@ -46,5 +48,5 @@ export function searchCurrencies(query: string): Currency[] {
   return CURRENCIES.filter(({ code, name, symbol }) => {
     const searchText = normalizeSearchText(`${code} ${name} ${symbol}`);
     return words.every((word) => searchText.includes(word));
-  }).sort((first, second) => first.name.localeCompare(second.name));
+  });
 }

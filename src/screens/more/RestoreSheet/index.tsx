@@ -10,7 +10,8 @@ import type { RestoreController } from './useRestoreController';
 
 const FAILURE_MESSAGES: Record<string, string> = {
   backupTooLarge: 'This file is over 50 MB, which is too large to be a Nestkeep backup.',
-  backupTruncated: 'This backup is incomplete. It may not have finished saving or downloading.',
+  backupTruncated:
+    'This backup is incomplete or damaged. It may not have finished saving or downloading.',
   backupForeign: 'This file isn’t a Nestkeep backup. Look for one named “nestkeep-backup”.',
   backupTooNew: 'This backup is from a newer version. Update Nestkeep, then try again.',
   backupInvalid: 'This backup has damaged or edited records.',
