@@ -27,3 +27,21 @@ test('a backup restores every table after Delete all data', async ({ app, page }
   expect(original.tables.expense.length).toBeGreaterThan(0);
   expect((await backUp(app)).tables).toEqual(original.tables);
 });
+
+test('a double tap on Delete all data lands on Back up first', async ({ app, page }) => {
+  await app.open({ household: 'typical' });
+  await app.navigate(['Settings']);
+  await app.getControl('Delete all data').hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(app.getText(/^Nestkeep \d/)).toBeInViewport({ ratio: 1 });
+  const { x, y } = await app
+    .getControl('Delete all data')
+    .evaluate((button) => button.getBoundingClientRect());
+
+  await app.press('Delete all data');
+  await expect(app.getControl('Cancel')).toBeInViewport({ ratio: 1 });
+  const downloadPromise = page.waitForEvent('download');
+  await page.mouse.click(x + 100, y + 10);
+
+  expect((await downloadPromise).suggestedFilename()).toMatch(/^nestkeep-backup/);
+});
