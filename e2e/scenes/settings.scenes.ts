@@ -40,6 +40,10 @@ defineScenes('settings', {
     prepare: (app) => app.fill('Search currencies', 'doubloon'),
   },
   privacy: { route: ['Privacy'] },
+  'privacy-bottom': {
+    route: ['Privacy'],
+    prepare: (app) => app.getText(/GeoNames/).scrollIntoViewIfNeeded(),
+  },
   export: { route: ['ExpenseExport'] },
   'export-empty': { household: 'empty', route: ['ExpenseExport'] },
   'export-error': { databaseFault: 'failedReads', route: ['ExpenseExport'] },

@@ -27,6 +27,7 @@ export function HouseholdScreen({ navigation }: StackScreenProps<'Household'>) {
                 <ListRow
                   key={person.id}
                   title={person.name}
+                  subtitle={person.isSelf ? 'Parent' : null}
                   leading={<Avatar person={person} size={40} />}
                   hasChevron={!person.isSelf}
                   onPress={
@@ -41,7 +42,7 @@ export function HouseholdScreen({ navigation }: StackScreenProps<'Household'>) {
               <EmptyState
                 icon="people-outline"
                 title="Who’s in your nest?"
-                message="Add your kids by name, then share out the chores."
+                message="Add your kids by name, then divide up the chores."
               />
             )}
           </ScrollContent>

@@ -11,7 +11,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
     icon: 'phone-portrait',
     color: palette.indigo,
     title: 'It stays on your phone',
-    text: 'Your budget, tasks, meals and your children’s names are stored here and nowhere else. There’s no account, no advertising and no tracking.',
+    text: 'Your budget, tasks, meals and your children’s names are stored on this phone, never on our server. There’s no account, no advertising and no tracking.',
   },
   {
     icon: 'sparkles',

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createBackupText } from '@/store/backup';
 import { loadSettings } from '@/store/settings';
@@ -157,6 +158,15 @@ describe('expense export', () => {
   });
 });
 
+it('links from Privacy to the privacy policy', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { press, services } = await renderApp({ route: ['Privacy'] });
+
+  await press('Privacy policy', 'link');
+
+  expect(openUrl).toHaveBeenCalledWith(services.disclosures.privacyUrl);
+});
+
 describe('Delete all data', () => {
   async function deleteEverything({ press }) {
     await press('Delete all data');
@@ -167,6 +177,15 @@ describe('Delete all data', () => {
     await deleteEverything(await renderSettings({ household: 'typical' }));
 
     expect(await screen.findByText('Welcome to Nestkeep')).toBeOnTheScreen();
+  });
+
+  it('offers a backup first', async () => {
+    const { press, services } = await renderSettings();
+
+    await press('Delete all data');
+    await press('Back up first');
+
+    expect(services.files.sharedFiles).toMatchObject([{ mimeType: 'application/json' }]);
   });
 
   it('cancels every notification', async () => {
