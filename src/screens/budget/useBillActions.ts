@@ -2,7 +2,7 @@ import { useInlineAction } from '@/hooks/useInlineAction';
 import { useDateFormatter, useMoney } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
 import type { Bill } from '@/lib/domain/budget/bills';
-import { getNextDueDate } from '@/lib/domain/recurrence';
+import type { IsoDate } from '@/lib/domain/dates';
 import { useChangeBillDueDateMutation, usePayBillMutation, type BillPayment } from '@/store/bills';
 import { useDeleteExpenseMutation } from '@/store/expenses';
 
@@ -28,9 +28,9 @@ export function useBillActions() {
     );
   }
 
-  async function skipBill(bill: Bill) {
+  /** Skips every occurrence before `nextDueDate`. */
+  async function skipBill(bill: Bill, nextDueDate: IsoDate) {
     const { id: billId, dueDate } = bill;
-    const nextDueDate = getNextDueDate(bill);
     await changeDueDate({ billId, fromDate: dueDate, toDate: nextDueDate }).unwrap();
     offerUndo(`Skipped. Next due ${formatDate(nextDueDate, 'short')}`, () =>
       changeDueDate({ billId, fromDate: nextDueDate, toDate: dueDate }).unwrap(),

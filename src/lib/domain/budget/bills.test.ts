@@ -1,4 +1,10 @@
-import { getBillAnchorDay, getUnpaidBillTotal, isBillDueSoon, type Bill } from './bills';
+import {
+  countOverdueOccurrences,
+  getBillAnchorDay,
+  getUnpaidBillTotal,
+  isBillDueSoon,
+  type Bill,
+} from './bills';
 
 const rent: Bill = {
   id: 'rent',
@@ -25,6 +31,15 @@ it.each([
   ['2027-01-22', false],
 ])('on January 15, a bill due %s is due soon: %s', (dueDate, expected) => {
   expect(isBillDueSoon({ ...rent, dueDate }, '2027-01-15')).toBe(expected);
+});
+
+it.each([
+  ['2027-02-28', 0],
+  ['2027-03-01', 1],
+  ['2027-03-31', 1],
+  ['2027-05-01', 3],
+])('on %s, a monthly bill due February 28 has %d overdue occurrences', (today, expected) => {
+  expect(countOverdueOccurrences(rent, today)).toBe(expected);
 });
 
 describe('getBillAnchorDay', () => {

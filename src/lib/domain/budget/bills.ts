@@ -48,6 +48,10 @@ export function isBillDueSoon(bill: Bill, today: IsoDate): boolean {
   return bill.dueDate <= addDays(today, DUE_SOON_DAY_COUNT);
 }
 
+export function countOverdueOccurrences(bill: Bill, today: IsoDate): number {
+  return listOccurrences(bill, { fromDate: bill.dueDate, toDate: addDays(today, -1) }).length;
+}
+
 /** Sums the unpaid occurrences through the end of `month`. Overdue ones are yet to be paid too. */
 export function getUnpaidBillTotal(bills: readonly Bill[], month: IsoMonth): number {
   const { toDate } = getMonthRange(month);

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { useToday } from '@/hooks/useClock';
 import { useDateFormatter, useMoney } from '@/hooks/useSettings';
-import type { Bill } from '@/lib/domain/budget/bills';
+import { countOverdueOccurrences, type Bill } from '@/lib/domain/budget/bills';
 
 import { CategoryTile } from '../CategoryTile';
 import { styles } from './style';
@@ -19,11 +19,16 @@ interface BillRowProps {
   onPay: () => void;
 }
 
+function describeOverdue(overdueCount: number): string {
+  return overdueCount === 1 ? 'Overdue' : `${overdueCount} overdue`;
+}
+
 export function BillRow({ bill, onPress, onPay }: BillRowProps) {
   const today = useToday();
   const amountText = useMoney().formatAmount(bill.amount);
   const dueText = useDateFormatter().formatRelativeDate(bill.dueDate, today);
-  const isOverdue = bill.dueDate < today;
+  const overdueCount = countOverdueOccurrences(bill, today);
+  const isOverdue = overdueCount > 0;
   const { fontScale } = useWindowDimensions();
   const isInline = bill.name.length <= MAX_INLINE_NAME_LENGTH && fontScale <= MAX_INLINE_FONT_SCALE;
 
@@ -41,7 +46,7 @@ export function BillRow({ bill, onPress, onPay }: BillRowProps) {
     <View>
       <ListRow
         title={bill.name}
-        subtitle={`${amountText} · ${dueText}${isOverdue ? ' · Overdue' : ''}`}
+        subtitle={`${amountText} · ${dueText}${isOverdue ? `\n${describeOverdue(overdueCount)}` : ''}`}
         subtitleColor={isOverdue ? 'danger' : undefined}
         leading={<CategoryTile categoryId={bill.categoryId} />}
         control={isInline && payButton}

@@ -2,18 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
+import { useToday } from '@/hooks/useClock';
 import { useDateFormatter, useMoney } from '@/hooks/useSettings';
-import type { Bill } from '@/lib/domain/budget/bills';
-import { REPEAT_LABELS } from '@/lib/domain/recurrence';
+import { countOverdueOccurrences, type Bill } from '@/lib/domain/budget/bills';
+import type { IsoDate } from '@/lib/domain/dates';
+import {
+  getFirstOccurrenceOnOrAfter,
+  getNextDueDate,
+  REPEAT_LABELS,
+} from '@/lib/domain/recurrence';
 
 interface BillSheetProps {
   bill: Bill;
-  onSkip: () => void;
+  onSkip: (nextDueDate: IsoDate) => void;
   onClose: () => void;
 }
 
 export function BillSheet({ bill, onSkip, onClose }: BillSheetProps) {
   const navigation = useNavigation();
+  const today = useToday();
+  const overdueCount = countOverdueOccurrences(bill, today);
   const amountText = useMoney().formatAmount(bill.amount);
   const dueText = useDateFormatter().formatDate(bill.dueDate, 'long');
   const closeAndRun = (action: () => void) => () => {
@@ -31,7 +39,18 @@ export function BillSheet({ bill, onSkip, onClose }: BillSheetProps) {
         label="Paid a different amount"
         onPress={closeAndRun(() => navigation.navigate('BillPayment', { bill }))}
       />
-      <Button variant="secondary" label="Skip this time" onPress={closeAndRun(onSkip)} />
+      <Button
+        variant="secondary"
+        label="Skip this time"
+        onPress={closeAndRun(() => onSkip(getNextDueDate(bill)))}
+      />
+      {overdueCount > 1 && (
+        <Button
+          variant="secondary"
+          label={`Skip all ${overdueCount} overdue`}
+          onPress={closeAndRun(() => onSkip(getFirstOccurrenceOnOrAfter(bill, today)))}
+        />
+      )}
       <Button
         variant="secondary"
         label="Edit bill"

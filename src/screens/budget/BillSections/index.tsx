@@ -51,7 +51,7 @@ export function BillSections({ sections }: BillSectionsProps) {
       {selectedBill && (
         <BillSheet
           bill={selectedBill}
-          onSkip={() => void skipping.run(selectedBill)}
+          onSkip={(nextDueDate) => void skipping.run(selectedBill, nextDueDate)}
           onClose={() => setSelectedBill(null)}
         />
       )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { QueryView } from '@/components/QueryView';
+import { Section } from '@/components/Section';
 import { useToday } from '@/hooks/useClock';
 import { isBillDueSoon } from '@/lib/domain/budget/bills';
 import { useListBillsQuery } from '@/store/bills';
@@ -12,7 +13,6 @@ export function BillsDueSoon() {
   const navigation = useNavigation();
   const today = useToday();
   const billsQuery = useListBillsQuery();
-  if (billsQuery.isLoading) return null;
 
   const header = {
     title: 'Bills due soon',
@@ -22,13 +22,16 @@ export function BillsDueSoon() {
       onPress: () => navigation.navigate('Bills'),
     },
   };
-  return (
-    <QueryView isInline query={billsQuery} skeleton={[]}>
-      {(bills) => (
-        <BillSections
-          sections={[{ header, bills: bills.filter((bill) => isBillDueSoon(bill, today)) }]}
-        />
-      )}
-    </QueryView>
-  );
+  if (billsQuery.isError) {
+    return (
+      <Section {...header}>
+        <QueryView isInline query={billsQuery} skeleton={[]}>
+          {() => null}
+        </QueryView>
+      </Section>
+    );
+  }
+
+  const bills = billsQuery.data?.filter((bill) => isBillDueSoon(bill, today)) ?? [];
+  return <BillSections sections={[{ header, bills }]} />;
 }

@@ -109,6 +109,26 @@ it('deletes a bill after confirmation', async () => {
   expect(await screen.findByText('No bills yet')).toBeOnTheScreen();
 });
 
+describe('a bill that is several occurrences behind', () => {
+  const openOverdueBill = () =>
+    renderApp({ now: '2027-02-03T09:00', route: ['Bills'], rows: { bill: [daycare] } });
+
+  it('says how many are overdue', async () => {
+    await openOverdueBill();
+
+    expect(await screen.findByText(/3 overdue/)).toBeOnTheScreen();
+  });
+
+  it('skips them all in one step', async () => {
+    const { database, press } = await openOverdueBill();
+
+    await press(/^Daycare,/);
+    await press('Skip all 3 overdue');
+
+    expect(await listBills(database)).toMatchObject([{ dueDate: '2027-02-08' }]);
+  });
+});
+
 describe('on Home', () => {
   it('shows a bill that is due soon', async () => {
     await renderApp({ rows: { bill: [daycare] } });
@@ -121,6 +141,12 @@ describe('on Home', () => {
     await screen.findByText('Set a budget');
 
     expect(screen.queryByText('Bills due soon')).not.toBeOnTheScreen();
+  });
+
+  it('shows a failed read under its own heading', async () => {
+    await renderApp({ databaseFault: 'failedReads' });
+
+    expect(await screen.findByRole('heading', { name: 'Bills due soon' })).toBeOnTheScreen();
   });
 
   it('sets the unpaid bills aside from the amount per day', async () => {

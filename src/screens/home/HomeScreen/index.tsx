@@ -1,7 +1,7 @@
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { BillsDueSoon } from '@/screens/budget/BillsDueSoon';
 
-import { BillsDueSection } from './BillsDueSection';
 import { BudgetCard } from './BudgetCard';
 import { GreetingHeader } from './GreetingHeader';
 import { ParentingStatusCard } from './ParentingStatusCard';
@@ -18,7 +18,7 @@ export function HomeScreen() {
         <ParentingStatusCard />
         <TodayTasksSection />
         <TodayMealsSection />
-        <BillsDueSection />
+        <BillsDueSoon />
       </ScrollContent>
     </Screen>
   );

@@ -1,1 +1,0 @@
-export { BillsDueSoon as BillsDueSection } from '@/screens/budget/BillsDueSoon';
