@@ -1,7 +1,4 @@
-import {
-  listExportedExpenses,
-  summarizeExportedExpenses,
-} from '@/lib/database/repositories/expenseExport';
+import { listMatchingExpenses } from '@/lib/database/repositories/expenseList';
 import { CATEGORY_NAMES } from '@/lib/domain/categories';
 import { formatCsv, formatCsvAmount } from '@/lib/domain/csv';
 import { getPeriodName, getPeriodRange, type ExportPeriod } from '@/lib/domain/exportPeriod';
@@ -13,7 +10,9 @@ const HEADER_ROW = ['Date', 'Category', 'Amount', 'Currency', 'Note'];
 
 async function exportExpenses(context: StoreContext, period: ExportPeriod) {
   const { currency, amountFractionDigits } = await loadSettings(context);
-  const expenses = await listExportedExpenses(context.database, getPeriodRange(period));
+  const expenses = await listMatchingExpenses(context.database, {
+    dateRange: getPeriodRange(period),
+  });
   const rows = expenses.map(({ date, categoryId, amount, note }) => [
     date,
     CATEGORY_NAMES[categoryId],
@@ -30,14 +29,8 @@ async function exportExpenses(context: StoreContext, period: ExportPeriod) {
 
 const expenseExportApi = api.injectEndpoints({
   endpoints: (build) => ({
-    summarizeExport: build.query({
-      queryFn: createQueryFn(({ database }, period: ExportPeriod) =>
-        summarizeExportedExpenses(database, getPeriodRange(period)),
-      ),
-      providesTags: ['Expense'],
-    }),
     exportExpenses: build.mutation({ queryFn: createQueryFn(exportExpenses) }),
   }),
 });
 
-export const { useSummarizeExportQuery, useExportExpensesMutation } = expenseExportApi;
+export const { useExportExpensesMutation } = expenseExportApi;

@@ -11,9 +11,9 @@ export function getPeriodName({ unit, month }: ExportPeriod): string {
   return { month, year: month.slice(0, 4), all: 'all' }[unit];
 }
 
-/** Returns null for all time. */
-export function getPeriodRange(period: ExportPeriod): DateRange | null {
-  if (period.unit === 'all') return null;
+/** Returns undefined for all time. */
+export function getPeriodRange(period: ExportPeriod): DateRange | undefined {
+  if (period.unit === 'all') return undefined;
   if (period.unit === 'month') return getMonthRange(period.month);
   const year = getPeriodName(period);
   return { fromDate: `${year}-01-01`, toDate: `${year}-12-31` };

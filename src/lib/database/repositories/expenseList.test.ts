@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { parseExpenseSearch } from '@/lib/domain/budget/expenseSearch';
+import { getMonthRange } from '@/lib/domain/dates';
 import { buildExpense } from '@test/builders';
 import { createTestDatabase } from '@test/sqlite';
 
@@ -30,6 +31,8 @@ it.each([
   ['hous', ['rent']],
   ['42', ['gas', 'sale']],
   ['42.8', ['gas']],
+  ['42.00', ['sale']],
+  ['5.2', ['cafe']],
   ['$42.80', ['gas']],
   ['1,234.50', ['rent']],
   ['gas 42', ['gas']],
@@ -40,6 +43,14 @@ it.each([
   const database = await createTestDatabase({ expense: expenses });
 
   expect(await searchExpenseIds(database, searchText)).toEqual(expectedIds);
+});
+
+it('finds a category by its singular', async () => {
+  const database = await createTestDatabase({
+    expense: [buildExpense({ id: 'food', categoryId: 'groceries' })],
+  });
+
+  expect(await searchExpenseIds(database, 'grocery')).toEqual(['food']);
 });
 
 it('finds an amount in the notation of the locale', async () => {
@@ -88,7 +99,9 @@ it('sums only the given month and category', async () => {
   const lastMonthGas = buildExpense({ categoryId: 'transportation', date: '2026-12-31' });
   const database = await createTestDatabase({ expense: [...expenses, lastMonthGas] });
 
-  expect(await sumExpenses(database, { month: '2027-01', categoryId: 'transportation' })).toEqual({
+  const filter = { dateRange: getMonthRange('2027-01'), categoryId: 'transportation' } as const;
+
+  expect(await sumExpenses(database, filter)).toEqual({
     amount: 4280,
     expenseCount: 1,
   });

@@ -3,7 +3,7 @@ import type { ExpressionBuilder } from 'kysely';
 import type { Expense } from '@/lib/domain/budget/expenses';
 import type { SearchTerm } from '@/lib/domain/budget/expenseSearch';
 import type { CategoryId } from '@/lib/domain/categories';
-import { getMonthRange, type IsoMonth } from '@/lib/domain/dates';
+import type { DateRange } from '@/lib/domain/dates';
 
 import type { Database, Tables } from '../schema';
 
@@ -12,7 +12,7 @@ import { EXPENSE_COLUMNS } from './expenses';
 export const EXPENSE_PAGE_SIZE = 60;
 
 export interface ExpenseFilter {
-  month?: IsoMonth;
+  dateRange?: DateRange;
   categoryId?: CategoryId;
   searchTerms?: SearchTerm[];
 }
@@ -38,8 +38,8 @@ function matchSearchTerm(builder: ExpressionBuilder<Tables, 'expense'>, term: Se
 
 function selectExpenses(database: Database, filter: ExpenseFilter) {
   let query = database.selectFrom('expense');
-  if (filter.month) {
-    const { fromDate, toDate } = getMonthRange(filter.month);
+  if (filter.dateRange) {
+    const { fromDate, toDate } = filter.dateRange;
     query = query.where((builder) => builder.between('date', fromDate, toDate));
   }
   if (filter.categoryId) query = query.where('categoryId', '=', filter.categoryId);
@@ -74,6 +74,15 @@ export async function getExpensePage(
     expenses,
     nextCursor: last ? { date: last.date, createdAt: last.createdAt, id: last.id } : null,
   };
+}
+
+/** Lists every matching expense, oldest first. */
+export function listMatchingExpenses(database: Database, filter: ExpenseFilter) {
+  return selectExpenses(database, filter)
+    .select(['date', 'categoryId', 'amount', 'note'])
+    .orderBy('date')
+    .orderBy('createdAt')
+    .execute();
 }
 
 export function sumExpenses(database: Database, filter: ExpenseFilter) {

@@ -1,4 +1,7 @@
+import pluralize from 'pluralize';
+
 import { CATEGORY_IDS, CATEGORY_NAMES, type CategoryId } from '../categories';
+import { normalizeDigits } from '../money/normalizeDigits';
 import { parseAmount, type AmountFormat } from '../money/parseAmount';
 import { normalizeSearchText } from '../text';
 
@@ -18,17 +21,18 @@ function listMatchingCategories(text: string): CategoryId[] {
   return CATEGORY_IDS.filter((categoryId) =>
     normalizeSearchText(CATEGORY_NAMES[categoryId])
       .split(' ')
-      .some((word) => word.startsWith(text)),
+      .some((word) => word.startsWith(text) || pluralize.singular(word) === text),
   );
 }
 
-/** A whole amount matches any decimals: "42" finds 42.80. */
+/** Decimals that were not typed match any digit: "42" and "42.8" find 42.85, "42.80" does not. */
 function getAmountRange(text: string, format: AmountFormat): SearchTerm['amountRange'] {
   const amount = parseAmount(text, format);
   // parseAmount reads letters as a currency label, which would make "7up" an amount.
   if (amount === null || /\p{L}/u.test(text)) return null;
-  const majorUnit = 10 ** format.fractionDigits;
-  return { minimum: amount, maximum: amount % majorUnit === 0 ? amount + majorUnit - 1 : amount };
+  const typedDigits = normalizeDigits(text).replace(/\D/g, '');
+  const lastDigitUnit = amount / Number(typedDigits);
+  return { minimum: amount, maximum: amount + lastDigitUnit - 1 };
 }
 
 /** Splits a typed search into the terms that an expense must all match. */

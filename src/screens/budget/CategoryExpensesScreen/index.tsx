@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useClock';
 import { useDateFormatter, useMoney } from '@/hooks/useSettings';
 import { getCategoryTotal, type MonthOverview } from '@/lib/domain/budget/monthSummary';
 import { CATEGORY_NAMES, type CategoryId } from '@/lib/domain/categories';
-import { getMonth } from '@/lib/domain/dates';
+import { getMonth, getMonthRange } from '@/lib/domain/dates';
 import { formatCount } from '@/lib/domain/text';
 import { CATEGORY_APPEARANCES } from '@/lib/theme/appearances';
 import type { StackScreenProps } from '@/navigation/rootStack';
@@ -71,7 +71,7 @@ export function CategoryExpensesScreen({
       <QueryView query={overviewQuery} skeleton={[110, 314]}>
         {(overview) => (
           <ExpenseList
-            filter={{ month, categoryId }}
+            filter={{ dateRange: getMonthRange(month), categoryId }}
             header={<CategoryCard overview={overview} categoryId={categoryId} />}
             emptyState={
               <EmptyState

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { StackHeader } from '@/components/Header';
 import { LargeAmount } from '@/components/LargeAmount';
+import { Column } from '@/components/Layout';
 import { PeriodSelector } from '@/components/PeriodSelector';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -16,9 +17,10 @@ import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
 import { useDateFormatter, useMoney } from '@/hooks/useSettings';
 import { addMonths, getMonth } from '@/lib/domain/dates';
-import { getPeriodName, type ExportPeriod } from '@/lib/domain/exportPeriod';
+import { getPeriodName, getPeriodRange, type ExportPeriod } from '@/lib/domain/exportPeriod';
 import { formatCount } from '@/lib/domain/text';
-import { useExportExpensesMutation, useSummarizeExportQuery } from '@/store/expenseExport';
+import { useExportExpensesMutation } from '@/store/expenseExport';
+import { useSumExpensesQuery } from '@/store/expenses';
 
 const UNIT_OPTIONS = [
   { value: 'month', label: 'Month' },
@@ -26,13 +28,7 @@ const UNIT_OPTIONS = [
   { value: 'all', label: 'All time' },
 ] as const;
 
-function ExportSummary({
-  expenseCount,
-  totalAmount,
-}: {
-  expenseCount: number;
-  totalAmount: number;
-}) {
+function ExportSummary({ expenseCount, amount }: { expenseCount: number; amount: number }) {
   const { formatAmount } = useMoney();
   if (expenseCount === 0) {
     return (
@@ -45,12 +41,16 @@ function ExportSummary({
   }
   return (
     <Card>
-      <Text color="textSecondary">{formatCount(expenseCount, 'expense')}</Text>
-      <LargeAmount text={formatAmount(totalAmount)} />
-      <Text variant="caption" color="textSecondary">
-        A CSV file with the date, category, amount and note of each expense. It opens in any
-        spreadsheet.
-      </Text>
+      <Column gap="xs">
+        <Text variant="caption" color="textSecondary">
+          {formatCount(expenseCount, 'expense')}
+        </Text>
+        <LargeAmount text={formatAmount(amount)} />
+        <Text variant="caption" color="textSecondary">
+          A CSV file with the date, category, amount and note of each expense. It opens in any
+          spreadsheet.
+        </Text>
+      </Column>
     </Card>
   );
 }
@@ -59,7 +59,7 @@ export function ExpenseExportScreen() {
   const { formatDate } = useDateFormatter();
   const currentMonth = getMonth(useToday());
   const [period, setPeriod] = useState<ExportPeriod>({ unit: 'month', month: currentMonth });
-  const summaryQuery = useSummarizeExportQuery(period);
+  const summaryQuery = useSumExpensesQuery({ dateRange: getPeriodRange(period) });
   const [exportExpenses] = useExportExpensesMutation();
   const exporting = useAction(() => exportExpenses(period).unwrap());
   const { unit, month } = period;
@@ -96,7 +96,7 @@ export function ExpenseExportScreen() {
             }
           />
         )}
-        <QueryView isInline query={summaryQuery} skeleton={[168]}>
+        <QueryView isInline query={summaryQuery} skeleton={[152]}>
           {(summary) => <ExportSummary {...summary} />}
         </QueryView>
       </ScrollContent>
