@@ -17,13 +17,21 @@ async function startFebruary(app: AppDriver) {
   await app.press('Budget', 'tab');
 }
 
+async function openOverdueBills(app: AppDriver) {
+  await app.updateOptions({ now: '2027-03-20T08:00' });
+  await app.page.reload();
+  await app.press('See all bills');
+}
+
 defineScenes('budget', {
-  home: {},
-  'home-no-budget': { household: 'empty' },
-  'home-stress': { household: 'stress' },
   month: { route: budget, subscription: 'yearly' },
   'month-links': { route: budget, prepare: scrollToLinks },
   'month-past': { route: budget, prepare: (app) => app.press('Previous month') },
+  'month-past-empty': {
+    household: 'empty',
+    route: budget,
+    prepare: (app) => app.press('Previous month'),
+  },
   'month-new': { prepare: startFebruary },
   'month-new-links': {
     subscription: 'yearly',
@@ -87,6 +95,11 @@ defineScenes('budget', {
   'bills-sheet': { route: ['Bills'], prepare: (app) => app.press(/^Electricity,/) },
   'bills-empty': { household: 'empty', route: ['Bills'] },
   'bills-stress': { household: 'stress', route: ['Bills'] },
+  'bills-overdue': { prepare: openOverdueBills },
+  'bills-overdue-sheet': {
+    prepare: (app) => openOverdueBills(app).then(() => app.press(/^Electricity,/)),
+  },
+  'bills-error': { databaseFault: 'failedReads', route: ['Bills'] },
   'bills-loading': { databaseFault: 'slowReads', route: ['Bills'] },
   'bill-editor': { route: ['BillEditor'], prepare: (app) => app.press('Save bill') },
   'bill-payment': {
@@ -99,6 +112,7 @@ defineScenes('budget', {
 
   trends: { route: trends },
   'trends-empty': { household: 'empty', route: trends },
+  'trends-past-empty': { route: ['Trends', { month: '2020-01' }] },
   'trends-stress': { household: 'stress', route: trends },
 
   caps: { subscription: 'yearly', route: caps },

@@ -26,7 +26,7 @@ export type BudgetRoutes = {
   BudgetEditor: { month: IsoMonth };
   CategoryExpenses: { month: IsoMonth; categoryId: CategoryId };
   CategoryCaps: { month: IsoMonth };
-  AllExpenses: undefined;
+  AllExpenses: { focusesSearch: boolean } | undefined;
   Trends: { month: IsoMonth };
   Bills: undefined;
   BillEditor: { bill: Bill } | undefined;

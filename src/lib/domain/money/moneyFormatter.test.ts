@@ -16,8 +16,22 @@ it.each([
   expect(createFormatter(currency, digits).formatAmount(amount)).toBe(expectedText);
 });
 
+it('formats a currency that has been withdrawn', () => {
+  expect(createFormatter('BGN', 2).formatAmount(1230)).toBe('BGN\u00a012.30');
+});
+
 it('omits the decimals of a whole amount in the short format', () => {
   expect(createFormatter('USD', 2).formatShortAmount(280_000)).toBe('$2,800');
+});
+
+it.each([
+  [0, '0'],
+  [148_640, '1.49K'],
+  [28_000_000, '280K'],
+  [99_999_900, '1M'],
+  [1_172_970_851, '11.7M'],
+])('formats %d compactly as %s', (amount, expectedText) => {
+  expect(createFormatter('USD', 2).formatCompactAmount(amount)).toBe(expectedText);
 });
 
 it('extracts the symbol of a currency that follows the number', () => {

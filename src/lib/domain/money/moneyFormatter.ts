@@ -2,6 +2,9 @@ import { getCurrencyFractionDigits } from './currencies';
 import type { AmountFormat } from './parseAmount';
 import { getSeparators } from './separators';
 
+const COMPACT_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
+const COMPACT_DIGIT_COUNT = 3;
+
 export interface MoneyFormatter {
   /** The scale of stored amounts, for parsing. */
   amountFormat: AmountFormat;
@@ -12,6 +15,8 @@ export interface MoneyFormatter {
   formatShortAmount(amount: number): string;
   /** $87, rounded to whole major units. */
   formatRoundedAmount(amount: number): string;
+  /** 1.49K, without the currency, for a label with no room for `formatRoundedAmount`. */
+  formatCompactAmount(amount: number): string;
   /** 1486.40, the editable text that `parseAmount` reads back to the same amount. */
   formatAmountInput(amount: number): string;
 }
@@ -31,6 +36,14 @@ export function createMoneyFormatter(currency: string, amountFormat: AmountForma
   const formatAmount = (amount: number) => exactFormat.format(amount / minorUnitsPerMajor);
   const formatRoundedAmount = (amount: number) => wholeFormat.format(amount / minorUnitsPerMajor);
 
+  // Hermes on iOS ignores Intl.NumberFormat's compact notation.
+  function formatCompactAmount(amount: number) {
+    const majorUnits = Number((amount / minorUnitsPerMajor).toPrecision(COMPACT_DIGIT_COUNT));
+    const suffixIndex = Math.floor(Math.log10(Math.max(majorUnits, 1)) / 3);
+    const numberText = (majorUnits / 1000 ** suffixIndex).toLocaleString(locale);
+    return `${numberText}${COMPACT_SUFFIXES[suffixIndex]}`;
+  }
+
   function formatAmountInput(amount: number) {
     const integer = Math.floor(amount / minorUnitsPerMajor);
     const remainder = amount % minorUnitsPerMajor;
@@ -46,6 +59,7 @@ export function createMoneyFormatter(currency: string, amountFormat: AmountForma
     formatShortAmount: (amount) =>
       amount % minorUnitsPerMajor === 0 ? formatRoundedAmount(amount) : formatAmount(amount),
     formatRoundedAmount,
+    formatCompactAmount,
     formatAmountInput,
   };
 }

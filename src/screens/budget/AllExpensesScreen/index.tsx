@@ -16,7 +16,7 @@ import { useSumExpensesQuery } from '@/store/expenses';
 import { ExpenseList } from '../ExpenseList';
 import { styles } from './style';
 
-export function AllExpensesScreen({ navigation }: StackScreenProps<'AllExpenses'>) {
+export function AllExpensesScreen({ navigation, route }: StackScreenProps<'AllExpenses'>) {
   const { amountFormat, formatAmount } = useMoney();
   const [searchText, setSearchText] = useState('');
   const filter = { searchTerms: parseExpenseSearch(searchText, amountFormat) };
@@ -49,6 +49,7 @@ export function AllExpensesScreen({ navigation }: StackScreenProps<'AllExpenses'
         <SearchField
           label="Search expenses"
           placeholder="Note, category or amount"
+          autoFocus={route.params?.focusesSearch}
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -51,6 +51,23 @@ describe('the month', () => {
     expect(screen.getByText('February 2027')).toBeOnTheScreen();
   });
 
+  it('explains how to add to an empty past month', async () => {
+    const { press } = await openBudget();
+
+    await press('Previous month');
+
+    expect(await screen.findByText(/add an expense and pick its date/)).toBeOnTheScreen();
+  });
+
+  it('hides the floating button, which would cover Try again, after a failed read', async () => {
+    const { options, press } = await openBudget();
+    options.update({ databaseFault: 'failedReads' });
+
+    await press('Previous month');
+
+    expect(screen.queryByRole('button', { name: 'Add expense' })).not.toBeOnTheScreen();
+  });
+
   it('loads on retry after a failed read', async () => {
     const { options, press } = await openBudget();
     options.update({ databaseFault: 'failedReads' });
@@ -131,6 +148,12 @@ describe('trends', () => {
 
     const name = /December, \$60.00 of \$50.00; January, \$80.00 with no budget/;
     expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
+  });
+
+  it('says when a past range has no expenses', async () => {
+    await renderApp({ rows, route: ['Trends', { month: '2026-11' }] });
+
+    expect(await screen.findByText('Nothing to compare')).toBeOnTheScreen();
   });
 
   it('compares a category with the previous month', async () => {

@@ -24,12 +24,18 @@ export function BudgetScreen({ navigation, route }: TabScreenProps<'Budget'>) {
   const month = route.params?.month ?? getMonth(today);
   const overviewQuery = useGetMonthOverviewQuery(month);
 
+  const addButton = {
+    label: 'Expense',
+    'aria-label': 'Add expense',
+    onPress: () => navigation.navigate('ExpenseEditor', { returnsToBudget: true }),
+  };
+
   const headerActions = (
     <>
       <IconButton
         icon="search"
         label="Search expenses"
-        onPress={() => navigation.navigate('AllExpenses')}
+        onPress={() => navigation.navigate('AllExpenses', { focusesSearch: true })}
       />
       <IconButton
         icon="sparkles-outline"
@@ -42,11 +48,7 @@ export function BudgetScreen({ navigation, route }: TabScreenProps<'Budget'>) {
   return (
     <Screen
       header={<TabHeader title="Budget" actions={headerActions} />}
-      floatingButton={{
-        label: 'Expense',
-        'aria-label': 'Add expense',
-        onPress: () => navigation.navigate('ExpenseEditor', { returnsToBudget: true }),
-      }}
+      floatingButton={overviewQuery.isError ? undefined : addButton}
     >
       <MonthSelector
         month={month}
@@ -65,7 +67,11 @@ export function BudgetScreen({ navigation, route }: TabScreenProps<'Budget'>) {
               <EmptyState
                 icon="receipt-outline"
                 title="No expenses yet"
-                message="Add your first one and see where the money goes."
+                message={
+                  overview.month === getMonth(today)
+                    ? 'Add this month’s first one and see where the money goes.'
+                    : 'To fill in this month, add an expense and pick its date.'
+                }
               />
             ) : (
               <>

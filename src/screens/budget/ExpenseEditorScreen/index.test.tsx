@@ -187,6 +187,14 @@ describe('searching', () => {
     buildExpense({ note: 'Gas' }),
   ];
 
+  it('focuses the field when it is opened from Budget’s search button', async () => {
+    const { press } = await renderApp({ route: ['Tabs', { screen: 'Budget' }] });
+
+    await press('Search expenses');
+
+    expect(screen.getByRole('searchbox')).toHaveProp('autoFocus', true);
+  });
+
   it('totals the matches across all months', async () => {
     const { fill } = await renderApp({ route: ['AllExpenses'], rows: { expense } });
 

@@ -1,5 +1,5 @@
 import { useController, type Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FieldMessage } from '@/components/Field';
 import { Input } from '@/components/Input';
@@ -11,6 +11,8 @@ import { CATEGORY_NAMES, type CategoryId } from '@/lib/domain/categories';
 import { CategoryTile } from '../../CategoryTile';
 import { styles } from './style';
 
+const INPUT_WIDTH = 116;
+
 interface CapFieldProps<Output> {
   control: Control<{ amounts: Record<CategoryId, string> }, unknown, Output>;
   categoryId: CategoryId;
@@ -19,6 +21,7 @@ interface CapFieldProps<Output> {
 
 export function CapField<Output>({ control, categoryId, spent }: CapFieldProps<Output>) {
   const { currencySymbol, formatAmount } = useMoney();
+  const { fontScale } = useWindowDimensions();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -38,7 +41,7 @@ export function CapField<Output>({ control, categoryId, spent }: CapFieldProps<O
             )}
           </View>
         </Row>
-        <View style={styles.input}>
+        <View style={[styles.input, { flexBasis: INPUT_WIDTH * fontScale }]}>
           <Input
             ref={ref}
             aria-label={`${CATEGORY_NAMES[categoryId]} cap`}
@@ -48,7 +51,7 @@ export function CapField<Output>({ control, categoryId, spent }: CapFieldProps<O
             onChangeText={onChange}
             onBlur={onBlur}
             isInvalid={error !== undefined}
-            leading={<Text color="textSecondary">{currencySymbol}</Text>}
+            leading={value !== '' && <Text color="textSecondary">{currencySymbol}</Text>}
           />
         </View>
       </Row>

@@ -7,5 +7,5 @@ export const styles = StyleSheet.create({
   // Takes nearly all free space beside the input. A wrapped input still fills its own line.
   category: { flexGrow: 1000, flexShrink: 1, minWidth: 168 },
   text: { flexShrink: 1 },
-  input: { flexGrow: 1, flexBasis: 116 },
+  input: { flexGrow: 1 },
 });

@@ -14,7 +14,7 @@ const HORIZONTAL_INSET = 4 * spacing.lg;
 /** A bar of spending per month, with a line at that month's budget. */
 export function TrendChart({ summaries }: { summaries: MonthSummary[] }) {
   const styles = useStyles();
-  const { formatAmount, formatRoundedAmount } = useMoney();
+  const { formatAmount, formatRoundedAmount, formatCompactAmount } = useMoney();
   const { formatDate } = useDateFormatter();
   const columnWidth = (useWindowDimensions().width - HORIZONTAL_INSET) / summaries.length;
 
@@ -22,8 +22,10 @@ export function TrendChart({ summaries }: { summaries: MonthSummary[] }) {
   const getHeight = (amount: number) => (PLOT_HEIGHT * amount) / maxAmount;
   const doAmountsFit = summaries.every(
     ({ spent }) =>
-      estimateTextWidth(formatRoundedAmount(spent), typography.micro.fontSize) <= columnWidth,
+      estimateTextWidth(formatRoundedAmount(spent), typography.micro.fontSize) <=
+      columnWidth - spacing.xs,
   );
+  const formatBarAmount = doAmountsFit ? formatRoundedAmount : formatCompactAmount;
   const descriptions = summaries.map(({ month, spent, budget }) => {
     const budgetText = budget === null ? 'with no budget' : `of ${formatAmount(budget)}`;
     return `${formatDate(month, 'month')}, ${formatAmount(spent)} ${budgetText}`;
@@ -55,15 +57,13 @@ export function TrendChart({ summaries }: { summaries: MonthSummary[] }) {
             <Text variant="label" maxFontSizeMultiplier={1.2}>
               {formatDate(month, 'monthShort')}
             </Text>
-            {doAmountsFit && (
-              <Text
-                variant="micro"
-                color={isOver ? 'danger' : 'textSecondary'}
-                allowFontScaling={false}
-              >
-                {formatRoundedAmount(spent)}
-              </Text>
-            )}
+            <Text
+              variant="micro"
+              color={isOver ? 'danger' : 'textSecondary'}
+              allowFontScaling={false}
+            >
+              {formatBarAmount(spent)}
+            </Text>
           </View>
         );
       })}
