@@ -19,7 +19,7 @@ async function planRecipe(app: AppDriver, day: RegExp, servings: number) {
 }
 
 test('a week of bills, chores, recipes and shopping', async ({ app, page }) => {
-  await app.open({ now: '2027-01-11T09:00', subscription: 'yearly', isOnline: false });
+  await app.open({ now: '2027-01-11T10:00', subscription: 'yearly', isOnline: false });
 
   await test.step('Monday: set up the budget, a bill and the chores', async () => {
     await app.press('Budget', 'tab');
