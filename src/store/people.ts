@@ -6,6 +6,9 @@ import {
   renamePerson,
   type ChildDeletion,
 } from '@/lib/database/repositories/people';
+import { recordAllElapsedAwayOccurrences } from '@/lib/database/repositories/uncompletedOccurrences';
+import { runInTransaction } from '@/lib/database/transaction';
+import { getLocalDate } from '@/lib/domain/dates';
 import type { Person } from '@/lib/domain/people';
 
 import { api, createQueryFn } from './api';
@@ -35,8 +38,12 @@ const peopleApi = api.injectEndpoints({
       invalidatesTags: ['Person'],
     }),
     deleteChild: build.mutation({
-      queryFn: createQueryFn(({ database }, deletion: ChildDeletion) =>
-        deleteChild(database, deletion),
+      queryFn: createQueryFn(({ database, clock }, deletion: ChildDeletion) =>
+        runInTransaction(database, async (transaction) => {
+          // Away days excuse only a child's chores, so they are recorded before any reassignment.
+          await recordAllElapsedAwayOccurrences(transaction, getLocalDate(clock.getNow()));
+          await deleteChild(transaction, deletion);
+        }),
       ),
       invalidatesTags: ['Person', 'Task', 'SharedCost'],
     }),

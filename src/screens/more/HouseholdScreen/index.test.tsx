@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listPeople } from '@/lib/database/repositories/people';
 import { buildChild, buildTask } from '@test/builders';
 import { renderApp } from '@test/renderApp';
+import { buildAwayRows } from '@test/taskBuilders';
 
 const mia = buildChild({ name: 'Mia' });
 
@@ -86,4 +87,20 @@ it.each([
 
   expect(await screen.findByText('Who’s in your nest?')).toBeOnTheScreen();
   expect(await database.selectFrom('task').select('assigneeId').execute()).toEqual(expectedTasks);
+});
+
+it('does not make a reassigned chore overdue for the days its child was away', async () => {
+  const chore = buildTask({ assigneeId: mia.id, repeat: 'daily', dueDate: '2027-01-13' });
+  const { press, database } = await renderApp({
+    route: ['Household'],
+    rows: { ...buildAwayRows(['2027-01-13', '2027-01-14']), person: [mia], task: [chore] },
+  });
+
+  await press('Mia');
+  await press('Remove Mia');
+  await press('Reassign tasks to me');
+
+  expect(await database.selectFrom('task').select('dueDate').execute()).toEqual([
+    { dueDate: '2027-01-15' },
+  ]);
 });
