@@ -61,6 +61,9 @@ export async function getExpensePage(
     query = query.where((builder) =>
       builder(builder.refTuple('date', 'createdAt', 'id'), '<', builder.tuple(date, createdAt, id)),
     );
+  } else if (!filter.dateRange) {
+    // Without a bound on date, SQLite sorts the whole table in place of reading expense_date.
+    query = query.where('date', '<=', '9999-12-31');
   }
   const expenses = await query
     .select(EXPENSE_COLUMNS)
