@@ -6,6 +6,7 @@ import { API_PORT, PREVIEW_PORT } from './e2e/support/ports';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  workers: '100%',
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -18,7 +18,7 @@
         max-width: 430px;
         margin: auto;
         position: relative;
-        overflow: hidden;
+        overflow: clip;
       }
       /* A phone draws neither a focus outline nor a permanent scroll bar. */
       * {
