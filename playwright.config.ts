@@ -6,6 +6,7 @@ import { API_PORT, PREVIEW_PORT } from './e2e/support/ports';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   workers: '100%',
   reporter: 'list',
   timeout: 120_000,
