@@ -3,11 +3,10 @@ import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-lib
 import { AppState } from 'react-native';
 
 import { App } from '@/App';
-import { navigationRef, type RootRoutes } from '@/navigation/rootStack';
+import { navigationRef } from '@/navigation/rootStack';
 
 import { createTestContext, type TestSetup } from './createTestContext';
-
-type Route = { [Name in keyof RootRoutes]: [Name, RootRoutes[Name]?] }[keyof RootRoutes];
+import type { Route } from './route';
 
 /** Lets pending promises and the renders that follow them finish. */
 export async function flushUpdates(): Promise<void> {

@@ -1,12 +1,12 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import type { RootRoutes } from '@/navigation/rootStack';
 import type { HouseholdName } from '@dev/households/sampleContext';
 import { OPTIONS_STORAGE_KEY, type DeveloperOptions } from '@dev/options';
+import type { Route } from '@test/route';
 
 import { API_PORT } from './ports';
 
-export type Route = { [Name in keyof RootRoutes]: [Name, RootRoutes[Name]?] }[keyof RootRoutes];
+export type { Route };
 
 export interface AppSetup extends Partial<DeveloperOptions> {
   household?: HouseholdName;

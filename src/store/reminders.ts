@@ -5,7 +5,7 @@ import { listAwayDates } from '@/lib/database/repositories/parentingSchedule';
 import { listOpenEntries } from '@/lib/database/repositories/tasks';
 import { createDateFormatter } from '@/lib/domain/dateFormatter';
 import { getLocalDate } from '@/lib/domain/dates';
-import { getPlanningRange, planReminders, type Reminder } from '@/lib/domain/tasks/reminders';
+import { getReminderRange, planReminders, type Reminder } from '@/lib/domain/tasks/reminders';
 import { readSettings } from '@/lib/services/settingsStorage';
 
 import { api, createQueryFn, type StoreContext } from './api';
@@ -23,7 +23,7 @@ async function listExpectedReminders(context: StoreContext): Promise<Reminder[]>
   const now = clock.getNow();
   return planReminders({
     entries: await listOpenEntries(database, getLocalDate(now)),
-    awayDates: new Set(await listAwayDates(database, getPlanningRange(now))),
+    awayDates: new Set(await listAwayDates(database, getReminderRange(now))),
     dateFormatter: createDateFormatter(getLocale()),
     now,
   });

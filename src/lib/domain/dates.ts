@@ -14,7 +14,7 @@ export interface DateRange {
 }
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 // Calendar arithmetic runs in moment's UTC mode, where every day has 24 hours. No instant is
 // converted, so the device's time zone cannot shift a date.

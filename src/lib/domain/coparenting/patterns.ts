@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-import { addDays, getWeekday, getWeekRange, type IsoDate } from '../dates';
+import { addDays, DAYS_PER_WEEK, getWeekday, getWeekRange, type IsoDate } from '../dates';
 import { getFirstOccurrenceOnOrAfter } from '../recurrence';
 import { CYCLE_NIGHT_COUNT, type ParentingPattern, type ParentingSchedule } from './schedule';
 
 const FRIDAY = 5;
-const DAYS_PER_WEEK = 7;
 
 const PRESET_IDS = [
   'alternatingWeeks',

@@ -56,7 +56,7 @@ export function getReminderInstant({
 }
 
 /** Returns the dates for which occurrences of repeating tasks get reminders. */
-export function getPlanningRange(now: Date): DateRange {
+export function getReminderRange(now: Date): DateRange {
   const today = getLocalDate(now);
   return { fromDate: today, toDate: addDays(today, PLANNING_DAY_COUNT) };
 }
@@ -65,7 +65,7 @@ function planEntry(entry: TaskEntry, { now, awayDates }: ReminderPlanInput): Pla
   const { task, assignee } = entry;
   if (task.dueDate === null || task.reminderMinutes === null) return [];
   const dueDates = getRecurrence(task)
-    ? listDueDates(task, getPlanningRange(now)).filter(
+    ? listDueDates(task, getReminderRange(now)).filter(
         (dueDate) => assignee.isSelf || !awayDates.has(dueDate),
       )
     : [task.dueDate];

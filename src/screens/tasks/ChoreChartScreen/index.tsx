@@ -9,15 +9,13 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useToday } from '@/hooks/useClock';
 import { useDateFormatter } from '@/hooks/useSettings';
-import { addDays, getWeekRange } from '@/lib/domain/dates';
+import { addDays, DAYS_PER_WEEK, getWeekRange } from '@/lib/domain/dates';
 import type { StackScreenProps } from '@/navigation/rootStack';
 import { useGetChoreChartQuery } from '@/store/tasks';
 
 import { ChartLegend } from './ChartLegend';
 import { PersonChartCard } from './PersonChartCard';
 import { styles } from './style';
-
-const DAYS_PER_WEEK = 7;
 
 export function ChoreChartScreen({ navigation }: StackScreenProps<'ChoreChart'>) {
   const today = useToday();
